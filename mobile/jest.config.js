@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'mobile',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+};
