@@ -1,0 +1,3 @@
+export const COACH_PROVIDERS = ['anthropic', 'openai'] as const;
+
+export type CoachProvider = (typeof COACH_PROVIDERS)[number];
