@@ -7,3 +7,6 @@ export interface DocumentFile {
   encoding: 'utf8' | 'base64' | 'html';
   content: string;
 }
+
+/** Without it, Excel and some text viewers take UTF-8 for an older encoding and garble accents. */
+export const BYTE_ORDER_MARK = '\ufeff';

@@ -1,0 +1,67 @@
+import { ESTIMATE_FOOTER, formatCents } from '@wagelight/core/money/format';
+import type { Occasion } from '@wagelight/core/time/entered';
+import { formatDate, formatRange, formatTime } from '@wagelight/core/time/format';
+import { todayAt } from '@wagelight/core/time/zone';
+import type { Timesheet } from '@wagelight/core/work/timesheet';
+import type { Fact, Paper } from '../paper/paper';
+import { formatHours, timesheetTables } from './tables';
+import { hoursColumns } from './wording';
+
+function facts({ workerName, clientName }: Timesheet, at: Occasion): Fact[] {
+  return [
+    { label: 'Worker', value: workerName },
+    { label: 'Client', value: clientName },
+    {
+      label: 'Prepared',
+      value: `${formatDate(todayAt(at))}, ${formatTime(at.now, at.zone, at.hourStyle)}`,
+    },
+  ].filter(({ value }) => value !== '');
+}
+
+function totals(sheet: Timesheet): Fact[] {
+  const { figures } = sheet;
+  const hours = hoursColumns(sheet).map(({ label, figure }) => ({
+    label,
+    value: formatHours(figures[figure]),
+  }));
+  if (figures.cents === null) return hours;
+  return [...hours, { label: 'Total amount', value: formatCents(figures.cents) }];
+}
+
+function notices({ days }: Timesheet): string[] {
+  if (days.length === 0) return ['No time was recorded in this period.'];
+  return days.some(day => day.sittings.some(sitting => sitting.isRunning))
+    ? ['The clock was still running. Time is counted up to when this timesheet was prepared.']
+    : [];
+}
+
+function remarks({ days, withRates, hasIncrement }: Timesheet): string[] {
+  if (days.length === 0) return [];
+  const hasNotes = days.some(({ sittings }) =>
+    sittings.some(({ tasks }) => tasks.some(({ notes }) => notes.length > 0)),
+  );
+  return [
+    'Hours are in decimals, and rows are rounded so that they add up to the total.',
+    hasIncrement && 'Billed hours round each task up to the billing increment.',
+    withRates && 'Amounts come from exact times, not from the two decimals shown.',
+    hasNotes && 'The hours of a note are not added to any total.',
+  ].filter(remark => remark !== false);
+}
+
+/** What the text, PDF and Word timesheets say. */
+export function timesheetPaper(sheet: Timesheet, at: Occasion): Paper {
+  return {
+    title: 'Timesheet',
+    period: formatRange(sheet.range),
+    facts: facts(sheet, at),
+    totals: totals(sheet),
+    notices: notices(sheet),
+    tables: timesheetTables(sheet, at),
+    remarks: remarks(sheet),
+    signatures: [
+      ['Worker’s signature', 'Date'],
+      ['Approved by', 'Date'],
+    ],
+    footer: sheet.withRates ? ESTIMATE_FOOTER : null,
+  };
+}
