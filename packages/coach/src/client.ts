@@ -18,10 +18,15 @@ export type CoachFailure =
   | 'refused'
   | 'empty';
 
+export interface FailedOutcome {
+  kind: 'failure';
+  failure: CoachFailure;
+  retryAfterSeconds?: number;
+  suggestedModel?: string;
+}
+
 /** Plain data, because an axios error holds the request's headers, and so the key. */
-export type CoachOutcome =
-  | { kind: 'answer'; text: string; cutShort: boolean }
-  | { kind: 'failure'; failure: CoachFailure; retryAfterSeconds?: number; suggestedModel?: string };
+export type CoachOutcome = { kind: 'answer'; text: string; cutShort: boolean } | FailedOutcome;
 
 export interface CoachClient {
   /** The last message is the user's. Never rejects. */
@@ -36,3 +41,7 @@ export interface CoachAccount {
 
 /** Makes no request by itself. */
 export type ConnectCoach = (account: CoachAccount) => CoachClient;
+
+export function failed(failure: CoachFailure): FailedOutcome {
+  return { kind: 'failure', failure };
+}
