@@ -1,5 +1,5 @@
 import { chromium } from 'playwright-core';
-import { findChromium } from './chromium';
+import { findChromium } from './chromium.ts';
 
 /** 54 points, as on the phone. */
 const MARGIN = '0.75in';

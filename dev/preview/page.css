@@ -1,0 +1,54 @@
+@font-face {
+  font-family: 'DMSans-Regular';
+  font-weight: 100 900;
+  src: url('@expo-google-fonts/dm-sans/400Regular/DMSans_400Regular.ttf');
+}
+
+@font-face {
+  font-family: 'DMSans-Medium';
+  font-weight: 100 900;
+  src: url('@expo-google-fonts/dm-sans/500Medium/DMSans_500Medium.ttf');
+}
+
+@font-face {
+  font-family: 'DMSans-Bold';
+  font-weight: 100 900;
+  src: url('@expo-google-fonts/dm-sans/700Bold/DMSans_700Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Regular';
+  font-weight: 100 900;
+  src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Bold';
+  font-weight: 100 900;
+  src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+}
+
+/* An iframe has no safe area, so inside the drawn phone whatever measures one gets an iPhone's. */
+.framed [style*='safe-area-inset-top'] {
+  padding: 54px 0 34px !important;
+}
+
+.notice {
+  margin: auto;
+  padding: 32px;
+  font: 17px/1.5 'DMSans-Medium';
+  text-align: center;
+}
