@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { rateField } from '../money/typed';
+import { ALL_TIME, dayField, inForce, type Day } from '../time/calendar';
+import { clientSchema, rateOn, type Client, type Rate } from './client';
+
+export const clientEditSchema = clientSchema.extend({
+  /** `mistake` replaces the present rate for as long as it has applied. */
+  applies: z.enum(['today', 'date', 'mistake']),
+  from: dayField,
+});
+
+export type ClientEdit = z.input<typeof clientEditSchema>;
+
+/** The dated rate that an edit asks for. Null if the rate is unchanged or cannot be read. */
+export function editedRate(client: Client, edit: ClientEdit, today: Day): Rate | null {
+  const hourly = rateField.safeParse(edit.hourly).data;
+  if (hourly === undefined || hourly === rateOn(client, today)) return null;
+  const from = {
+    today,
+    date: edit.from,
+    mistake: inForce(client.rates, today)?.from ?? ALL_TIME.from,
+  };
+  return { from: from[edit.applies], hourly };
+}
