@@ -1,0 +1,45 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { Refusal } from '@wagelight/core/refusal';
+import type { Occasion } from '@wagelight/core/time/entered';
+import type { Command } from '@wagelight/record/sql/database';
+import { useCallback } from 'react';
+import { useServices } from '../services/context';
+import type { Device } from '../services/device';
+import { resetLiveClock } from '../store/liveClock';
+import { getHourStyle } from '../store/preferences';
+import { useRecord } from './recordContext';
+
+export type Run = <Input, Output>(
+  command: Command<Input, Output>,
+  input: NoInfer<Input>,
+) => Promise<Output>;
+
+export function thisOccasion(device: Device): Occasion {
+  return { ...resetLiveClock(device), hourStyle: getHourStyle() };
+}
+
+function explain(error: unknown): never {
+  if (error instanceof Refusal) throw error;
+  throw new Refusal(
+    String(error).includes('disk is full')
+      ? 'That was not saved, because your phone’s storage is full. Free some space and try again.'
+      : 'That was not saved. Your record is as it was, so please try again.',
+  );
+}
+
+/** Runs a command, and resolves once the screens have read its result. It rejects with a `Refusal`. */
+export function useRun(): Run {
+  const record = useRecord();
+  const queries = useQueryClient();
+  const { device } = useServices();
+  return useCallback(
+    async (command, input) => {
+      const output = await record.run(command, input, thisOccasion(device)).catch(explain);
+      // A first read still under way would otherwise be kept, though it began before the change.
+      await queries.cancelQueries();
+      await queries.invalidateQueries();
+      return output;
+    },
+    [record, queries, device],
+  );
+}

@@ -1,0 +1,74 @@
+import { formatAmount, formatPlainAmount } from '@wagelight/core/money/format';
+import { rateOn, withEntry } from '@wagelight/core/work/client';
+import { clientEditSchema, editedRate, type ClientEdit } from '@wagelight/core/work/clientEdit';
+import { editClient } from '@wagelight/record/work/editClient';
+import type { ReactElement } from 'react';
+import { useRun } from '../../data/useRun';
+import type { ScreenProps } from '../../navigation/routes';
+import { useToday } from '../../store/liveClock';
+import { Field } from '../../ui/form/Field';
+import { FormBox, FormNumber, FormText } from '../../ui/form/fields';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { useSaveForm } from '../../ui/form/useSaveForm';
+import { DayBox } from '../../ui/form/WhenBoxes';
+import { Segments, type Option } from '../../ui/Segments';
+import { MonthChanges } from './MonthChanges';
+
+const FROM_WHEN = 'New rate from when?';
+const STARTS: Option<ClientEdit['applies']>[] = [
+  { value: 'today', label: 'Today' },
+  { value: 'date', label: 'Another date' },
+  { value: 'mistake', label: 'All along' },
+];
+
+export function EditClientSheet({ route }: ScreenProps<'EditClient'>): ReactElement {
+  const { client } = route.params;
+  const run = useRun();
+  const today = useToday();
+  const present = rateOn(client, today);
+  const form = useSaveForm({
+    schema: clientEditSchema,
+    initial: {
+      name: client.name,
+      hourly: formatPlainAmount(present),
+      applies: 'today',
+      from: today,
+    },
+    save: edit => run(editClient, { id: client.id, ...edit }),
+  });
+  const edit = form.watch();
+  const rate = editedRate(client, edit, today);
+
+  return (
+    <FormSheet title="Edit client" form={form} showsMoney>
+      <FormText form={form} name="name" next="hourly" label="Client name" autoCapitalize="words" />
+      <FormNumber form={form} name="hourly" label="Hourly rate" />
+      {rate && (
+        <>
+          <Field
+            label={FROM_WHEN}
+            hint={
+              edit.applies === 'mistake'
+                ? `Corrects a mistake: it replaces ${formatAmount(present)} for as long as that has applied.`
+                : undefined
+            }
+          >
+            <Segments
+              label={FROM_WHEN}
+              options={STARTS}
+              value={edit.applies}
+              onChange={applies => form.setValue('applies', applies)}
+            />
+          </Field>
+          {edit.applies === 'date' && (
+            <FormBox form={form} name="from" box={DayBox} label="First day at the new rate" />
+          )}
+          <MonthChanges
+            proposed={{ ...client, rates: withEntry(client.rates, rate) }}
+            from={rate.from}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}

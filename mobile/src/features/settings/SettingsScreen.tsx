@@ -1,0 +1,34 @@
+import { readWorkerName } from '@wagelight/record/work/profile';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { useRecordQuery } from '../../data/useRecordQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { RowCard } from '../../ui/Card';
+import { LinkRow } from '../../ui/ListRow';
+import { Page } from '../../ui/Page';
+import { DisplaySettings } from './DisplaySettings';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { data: name = '' } = useRecordQuery(readWorkerName);
+  return (
+    <Page title="Settings">
+      <RowCard>
+        <LinkRow
+          icon={User}
+          title="Your name"
+          hint={name || 'For timesheets and reports'}
+          onPress={() => navigation.navigate('WorkerName', { name })}
+        />
+        <LinkRow
+          icon={Briefcase}
+          title="Clients"
+          hint="Names, rates and tasks"
+          onPress={() => navigation.navigate('Clients')}
+        />
+      </RowCard>
+      <DisplaySettings />
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { switchTask } from '@wagelight/record/work/clock';
+import type { Clock } from '@wagelight/record/work/readClock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useRun } from '../../data/useRun';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { chooseTask } from '../../store/timerChoice';
+import { Chip } from '../../ui/Chip';
+import { Row } from '../../ui/layout';
+
+export function TaskChips({
+  clock: { client, running, taskName, taskNames },
+}: {
+  clock: Clock;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const run = useRun();
+  const pick = (name: string): unknown =>
+    running ? run(switchTask, name) : chooseTask(client.id, name);
+
+  return (
+    <Row wrap centered role="radiogroup" aria-label={running ? 'Switch task' : 'Task'}>
+      {taskNames.map(name => (
+        <Chip key={name} label={name} chosen={name === taskName} onPress={() => pick(name)} />
+      ))}
+      <Chip
+        label="New task"
+        icon={Plus}
+        onPress={() =>
+          navigation.navigate('NewTask', {
+            clientId: client.id,
+            forClock: running ? 'running' : 'ready',
+          })
+        }
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,93 @@
+import { formatMinutes, formatWeekdayAndDay } from '@wagelight/core/time/format';
+import type { TimesheetDay, TimesheetSitting } from '@wagelight/core/work/timesheet';
+import {
+  noteTimes,
+  sittingRemarks,
+  spanLabel,
+  zoneLabel,
+} from '@wagelight/documents/timesheet/wording';
+import { RADIUS, SPACE } from '@wagelight/theme/metrics';
+import { Fragment, memo, type ReactElement } from 'react';
+import { useHourStyle } from '../../store/preferences';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { themedStyles } from '../../ui/theme';
+import { FigureLine } from './FigureLine';
+
+const SittingLines = memo(function SittingLines({
+  sitting,
+  withZones,
+}: {
+  sitting: TimesheetSitting;
+  withZones: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const hourStyle = useHourStyle();
+  const { zone } = sitting;
+  const remarks = [
+    ...(withZones ? [zoneLabel(zone)] : []),
+    ...sittingRemarks(sitting),
+    ...(sitting.byHand ? ['changed by hand'] : []),
+  ];
+
+  return (
+    <Column gap="xs">
+      <FigureLine
+        title={spanLabel(sitting, zone, hourStyle)}
+        figures={sitting.figures}
+        variant="small"
+        ink="muted"
+      />
+      {remarks.length > 0 && (
+        <Text variant="caption" ink="muted">
+          {remarks.join(' · ')}
+        </Text>
+      )}
+      <Column gap="xs" style={styles.tasks}>
+        {sitting.tasks.map(task => (
+          <Fragment key={task.id}>
+            <FigureLine title={task.name} figures={task.figures} />
+            {task.notes.map(note => (
+              <Column key={note.id} accessible style={styles.note}>
+                <Text variant="small">{note.text}</Text>
+                <Text variant="small" ink="muted">
+                  {noteTimes(note, zone, hourStyle)}
+                  {note.hours && ` · ${formatMinutes(note.hours.minutes)}`}
+                </Text>
+              </Column>
+            ))}
+          </Fragment>
+        ))}
+      </Column>
+    </Column>
+  );
+});
+
+/** Memoized, so that a running clock redraws only its own day. */
+export const DayCard = memo(function DayCard({
+  day,
+  withZones,
+}: {
+  day: TimesheetDay;
+  withZones: boolean;
+}): ReactElement {
+  return (
+    <Card>
+      <FigureLine title={formatWeekdayAndDay(day.day)} figures={day.figures} weight="bold" />
+      {day.sittings.map(sitting => (
+        <SittingLines key={sitting.id} sitting={sitting} withZones={withZones} />
+      ))}
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  tasks: { paddingLeft: SPACE.md, borderLeftWidth: 2, borderLeftColor: colors.border },
+  note: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.page,
+  },
+}));

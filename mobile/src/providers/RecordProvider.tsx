@@ -1,0 +1,68 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Refusal } from '@wagelight/core/refusal';
+import { openRecord, type OpenRecord } from '@wagelight/record/open';
+import { useEffect, useState, type ReactNode } from 'react';
+import { RecordContext } from '../data/recordContext';
+import { useServices } from '../services/context';
+import type { Services } from '../services/services';
+import { loadFlags } from '../store/flags';
+import { resetLiveClock } from '../store/liveClock';
+import { Body } from '../ui/Body';
+import { Failure } from '../ui/Placeholder';
+
+type Launch = { record: OpenRecord } | { problem: string };
+
+const WILL_NOT_OPEN =
+  'Nothing in it has been changed or replaced. Check that your phone has free space, restart it, and try again. Do not delete the app: that would delete the record too.';
+
+async function launch(services: Services): Promise<Launch> {
+  try {
+    await loadFlags(services.flags);
+    const record = await openRecord(await services.openDatabase());
+    resetLiveClock(services.device);
+    return { record };
+  } catch (error) {
+    return {
+      problem: error instanceof Refusal ? error.message : `${WILL_NOT_OPEN}\n\n${String(error)}`,
+    };
+  }
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // A result is dropped with its screen, so that a form never opens on an old one.
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Opens the record behind the launch screen, or explains why it will not open. */
+export function RecordProvider({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const [queryClient] = useState(createQueryClient);
+  const [launched, setLaunched] = useState<Launch | null>(null);
+
+  useEffect(() => {
+    void (launched ? services.device.hideLaunchScreen() : launch(services).then(setLaunched));
+  }, [services, launched]);
+
+  if (!launched) return null;
+  if ('problem' in launched) {
+    return (
+      <Body>
+        <Failure
+          title="Your record could not be opened"
+          message={launched.problem}
+          onRetry={() => setLaunched(null)}
+        />
+      </Body>
+    );
+  }
+  return (
+    <RecordContext value={launched.record}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </RecordContext>
+  );
+}

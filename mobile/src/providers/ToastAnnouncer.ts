@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../services/context';
+import { useToast } from '../store/toasts';
+
+/** Speaks and taps out each toast once, whichever screen draws it. */
+export function ToastAnnouncer(): null {
+  const { haptics } = useServices();
+  const toast = useToast();
+  useEffect(() => {
+    if (!toast) return;
+    haptics.play(toast.tone === 'danger' ? 'error' : toast.tone);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [haptics, toast]);
+  return null;
+}

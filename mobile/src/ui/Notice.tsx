@@ -1,0 +1,65 @@
+import type { Tone } from '@wagelight/theme/colors';
+import { RADIUS, SPACE } from '@wagelight/theme/metrics';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { useColors } from './theme';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  actions?: Pick<ButtonProps, 'label' | 'onPress' | 'spoken'>[];
+}
+
+/** A tinted message that stays in the page. */
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  actions = [],
+}: NoticeProps): ReactElement {
+  const isAlarming = tone === 'danger' || tone === 'warning';
+  return (
+    <Row
+      gap="md"
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: useColors()[tone].tint }]}
+    >
+      <Icon icon={icon ?? (isAlarming ? CircleAlert : Info)} ink={tone} />
+      <Column grow gap="xxs">
+        {title !== undefined && (
+          <Text weight="bold" ink={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="small">{message}</Text>
+        {actions.length > 0 && (
+          <Row wrap style={styles.actions}>
+            {actions.map(action => (
+              <Button
+                key={action.label}
+                fill="none"
+                tone={tone === 'neutral' ? 'primary' : tone}
+                {...action}
+              />
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', padding: SPACE.md, borderRadius: RADIUS.control },
+  actions: { marginLeft: -SPACE.sm, marginBottom: -SPACE.sm, rowGap: 0 },
+});

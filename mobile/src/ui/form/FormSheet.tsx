@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+
+interface FormSheetProps {
+  title: string;
+  form: { submit: () => Promise<void>; problem: string | undefined };
+  children: ReactNode;
+  saveLabel?: string;
+  showsMoney?: boolean;
+}
+
+/** A form's Save button, under the reason it was refused. */
+export function FormFooter({
+  form,
+  saveLabel = 'Save',
+}: Pick<FormSheetProps, 'form' | 'saveLabel'>): ReactElement {
+  return (
+    <>
+      {form.problem !== undefined && <Notice tone="danger" message={form.problem} />}
+      <Button label={saveLabel} onPress={form.submit} />
+    </>
+  );
+}
+
+export function FormSheet({ form, saveLabel, ...sheet }: FormSheetProps): ReactElement {
+  return <Sheet footer={<FormFooter form={form} saveLabel={saveLabel} />} {...sheet} />;
+}
