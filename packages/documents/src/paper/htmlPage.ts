@@ -30,7 +30,7 @@ h2 { font-size: 10.5pt; color: #${accent}; }
 .group { padding: 4pt 0 2pt; font-size: 9pt; font-weight: bold; }
 .item { padding: 2pt 0 2pt 12pt; }
 .item bdi { margin-right: 5pt; }
-.item .details { display: inline-block; }
+.item .details, .details span { display: inline-block; }
 .note { margin-left: 24pt; }
 .note.last { padding-bottom: 4pt; }
 .note div { padding-left: 7pt; border-left: 1.5pt solid #${rule}; }

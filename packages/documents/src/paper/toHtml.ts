@@ -1,5 +1,6 @@
+import { sumBy } from '@wagelight/core/collections';
 import { htmlPage } from './htmlPage';
-import { columnWidths, mayContinue, staysWithNext } from './layout';
+import { besideLabel, columnWidths, mayContinue, printedLines, staysWithNext } from './layout';
 import { markup, type Markup } from './markup';
 import {
   DETAIL_SEPARATOR,
@@ -9,6 +10,8 @@ import {
   type PaperTable,
   type Row,
 } from './paper';
+
+const SHORT_TABLE_LINES = 14;
 
 function factList(kind: 'facts' | 'totals', facts: readonly Fact[]): Markup {
   return markup`<dl class="${kind}">${facts.map(
@@ -35,38 +38,57 @@ function notePieces(note: Row): Markup[] {
 
 function rowPieces(row: Row, widths: readonly number[]): Markup[] {
   if (row.kind === 'note') return notePieces(row);
-  const details = (row.kind === 'group' ? ['', ...row.details] : row.details).join(
-    DETAIL_SEPARATOR,
-  );
+  const details = besideLabel(row).map(detail => markup`<span>${detail}</span> `);
   const label = markup`<bdi>${row.label}</bdi> <span class="details">${details}</span>`;
   const cells = figureCells(row.cells, widths);
   return [markup`<div class="row ${row.kind}"><div class="label">${label}</div>${cells}</div>\n`];
 }
 
+/** Headings do not repeat, so a short table moves to the next page rather than leave them behind. */
+function isShort({ rows }: PaperTable): boolean {
+  return sumBy(rows, printedLines) <= SHORT_TABLE_LINES;
+}
+
 /**
  * The phone's WebKit slices table rows and cannot keep a heading with what follows it. So a table
- * is a run of blocks, each holding whatever has to share a page.
+ * is a run of blocks, each holding whatever has to share a page. `ending` joins the last block.
  */
-function tableSection({ title, headings, rows }: PaperTable, widths: readonly number[]): Markup {
+function tableSection(table: PaperTable, widths: readonly number[], ending: Markup[]): Markup {
+  const { title, headings, rows } = table;
   const cells = figureCells(headings, widths);
-  const blocks: Markup[] = [];
-  let held = [markup`<div class="row heading"><h2 class="label">${title}</h2>${cells}</div>\n`];
+  const blocks = [
+    [markup`<div class="row heading"><h2 class="label">${title}</h2>${cells}</div>\n`],
+  ];
   rows.forEach((row, index) => {
-    const pieces = rowPieces(row, widths);
-    for (const piece of pieces) {
-      held.push(piece);
-      if (piece === pieces.at(-1) && staysWithNext(row, rows[index + 1])) continue;
-      blocks.push(markup`<div class="whole">${held}</div>\n`);
-      held = [];
-    }
+    const previous = rows[index - 1];
+    rowPieces(row, widths).forEach((piece, part) => {
+      if (part === 0 && (!previous || staysWithNext(previous, row))) blocks.at(-1)?.push(piece);
+      else blocks.push([piece]);
+    });
   });
-  return markup`<section>${blocks}</section>\n`;
+  blocks.at(-1)?.push(...ending);
+  const content = blocks.map(whole);
+  return markup`<section>${isShort(table) ? whole(content) : content}</section>\n`;
+}
+
+function whole(content: Markup[]): Markup {
+  return markup`<div class="whole">${content}</div>\n`;
+}
+
+function closing({ remarks, signatures, footer }: Paper): Markup[] {
+  return [
+    markup`<p class="remarks">${remarks.join(' ')}</p>\n`,
+    ...signatures.map(
+      ([signer, date]) => markup`<div class="signature"><p>${signer}</p> <p>${date}</p></div>\n`,
+    ),
+    markup`<footer>${footer ?? ''}</footer>`,
+  ];
 }
 
 export function toHtml(paper: Paper): string {
   const widthsOf = columnWidths(paper);
-  const signatures = paper.signatures.map(
-    ([signer, date]) => markup`<div class="signature"><p>${signer}</p> <p>${date}</p></div>\n`,
+  const sections = paper.tables.map(table =>
+    tableSection(table, widthsOf(table), table === paper.tables.at(-1) ? closing(paper) : []),
   );
   return htmlPage(
     fullTitle(paper),
@@ -76,11 +98,6 @@ ${factList('facts', paper.facts)}
 ${factList('totals', paper.totals)}
 ${paper.notices.map(notice => markup`<p class="notice">${notice}</p>`)}
 </header>
-${paper.tables.map(table => tableSection(table, widthsOf(table)))}
-<div class="whole">
-<p class="remarks">${paper.remarks.join(' ')}</p>
-${signatures}
-${paper.footer === null ? '' : markup`<footer>${paper.footer}</footer>`}
-</div>`,
+${sections.length > 0 ? sections : whole(closing(paper))}`,
   );
 }

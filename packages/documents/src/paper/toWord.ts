@@ -17,35 +17,28 @@ import { paragraph } from './wordText';
 
 const DATE_LINE_WIDTH = 140;
 
-/** One table, since Word joins tables that touch. */
-function masthead({ title, period, facts, totals }: Paper): Table {
-  const columns = Math.max(3, facts.length, totals.length);
-  const factRow = (style: StyleName, shown: readonly Fact[]): TableRow =>
-    new TableRow({
-      children: shown.map(({ label, value }, index) =>
-        cell(
-          {
-            borders: RULES.facts,
-            margins: { right: twips(10) },
-            columnSpan: index === shown.length - 1 ? columns - index : 1,
-          },
-          paragraph('Label', label),
-          paragraph(style, value),
-        ),
-      ),
-    });
-  return grid(Array<number>(columns - 1).fill(TEXT_WIDTH / columns), [
-    new TableRow({
-      children: [
-        cell(
-          { borders: RULES.masthead, columnSpan: columns },
-          endToEnd('Title', title, new TextRun({ style: 'Period', text: period })),
-        ),
-      ],
-    }),
-    factRow('Fact', facts),
-    factRow('KeyFigure', totals),
-  ]);
+/** Cells for up to six facts divide it evenly. */
+const MASTHEAD_COLUMNS = 60;
+
+function factRow(style: StyleName, facts: readonly Fact[]): TableRow {
+  const share = Math.floor(MASTHEAD_COLUMNS / Math.max(3, facts.length));
+  const children = facts.map(({ label, value }, index) => {
+    const columnSpan = index === facts.length - 1 ? MASTHEAD_COLUMNS - index * share : share;
+    return cell(
+      { columnSpan, borders: RULES.facts, margins: { right: twips(10) } },
+      paragraph('Label', label),
+      paragraph(style, value),
+    );
+  });
+  return new TableRow({ children });
+}
+
+function masthead({ title, period, facts, totals }: Paper): [Paragraph, Table] {
+  const widths = Array<number>(MASTHEAD_COLUMNS - 1).fill(TEXT_WIDTH / MASTHEAD_COLUMNS);
+  return [
+    endToEnd('Title', title, new TextRun({ style: 'Period', text: period })),
+    grid(widths, [factRow('Fact', facts), factRow('KeyFigure', totals)]),
+  ];
 }
 
 function endToEnd(style: StyleName, left: string, right: TextRun): Paragraph {
@@ -87,7 +80,7 @@ export function toWord(paper: Paper, author: string): Promise<string> {
     margin: { top: margin, right: margin, bottom: margin, left: margin, footer: margin / 2 },
   };
   const children = [
-    masthead(paper),
+    ...masthead(paper),
     ...paper.notices.map(notice => paragraph('Notice', notice)),
     ...paper.tables.flatMap(table => [gap(), figureTable(table, widthsOf(table))]),
     paragraph('Remarks', paper.remarks.join(' ')),

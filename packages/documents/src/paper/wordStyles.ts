@@ -15,6 +15,10 @@ function around(before: number, after: number): { spacing: { before: number; aft
   return { spacing: { before: twips(before), after: twips(after) } };
 }
 
+// None is named for East Asian text, which Arial lacks.
+const FONT = { ascii: 'Arial', hAnsi: 'Arial', cs: 'Arial' };
+
+const noteRule = { border: { left: line(1.5, rule, 7) }, indent: { left: twips(9) } };
 const small = { size: type(8), color: quiet };
 const details = { size: type(8.5), color: quiet };
 
@@ -30,8 +34,8 @@ const PARAGRAPHS = {
   Figure: { paragraph: { alignment: 'right', ...around(2.5, 2.5) } },
   Total: { run: { bold: true }, paragraph: around(4, 3) },
   TotalFigure: { run: { bold: true }, paragraph: { alignment: 'right', ...around(4, 3) } },
-  NoteTimes: { run: details, paragraph: around(1, 1) },
-  NoteText: { run: { size: type(9) }, paragraph: { spacing: { line: 264 } } },
+  NoteTimes: { run: details, paragraph: noteRule },
+  NoteText: { run: { size: type(9) }, paragraph: { ...noteRule, spacing: { line: 264 } } },
   Remarks: { run: small, paragraph: { keepNext: true, keepLines: true, ...around(10, 0) } },
   SignatureLine: {
     run: small,
@@ -43,7 +47,6 @@ const PARAGRAPHS = {
 export type StyleName = keyof typeof PARAGRAPHS | 'Title' | 'Heading1';
 
 export const RULES = {
-  masthead: { bottom: line(1.5, accent) },
   facts: { bottom: line(0.5, rule) },
   heading: { bottom: line(0.75, ink) },
   subtotal: { top: line(0.5, rule) },
@@ -52,8 +55,11 @@ export const RULES = {
 
 export const STYLES: IStylesOptions = {
   default: {
-    document: { run: { font: 'Arial', size: type(9.5), color: ink, language: { value: 'en-US' } } },
-    title: { run: { font: 'Georgia', size: type(24) }, paragraph: around(0, 7) },
+    document: { run: { font: FONT, size: type(9.5), color: ink, language: { value: 'en-US' } } },
+    title: {
+      run: { font: 'Georgia', size: type(24) },
+      paragraph: { border: { bottom: line(1.5, accent, 7) } },
+    },
     heading1: {
       run: { size: type(10.5), bold: true, color: accent },
       paragraph: { keepNext: true, outlineLevel: 0, ...around(2, 3) },
@@ -62,6 +68,6 @@ export const STYLES: IStylesOptions = {
   paragraphStyles: Object.entries(PARAGRAPHS).map(([id, style]) => ({ id, name: id, ...style })),
   characterStyles: [
     { id: 'Details', name: 'Details', run: details },
-    { id: 'Period', name: 'Period', run: { font: 'Arial', size: type(12) } },
+    { id: 'Period', name: 'Period', run: { font: FONT, size: type(12) } },
   ],
 };

@@ -8,7 +8,7 @@ import {
   TextRun,
   type ITableCellOptions,
 } from 'docx';
-import { mayContinue, staysWithNext } from './layout';
+import { besideLabel, mayContinue, staysWithNext } from './layout';
 import { DETAIL_SEPARATOR, type PaperTable, type Row } from './paper';
 import { RULES, twips } from './wordStyles';
 import { paragraph, runs } from './wordText';
@@ -35,22 +35,22 @@ export function cell(look: CellLook, ...children: Paragraph[]): TableCell {
   return new TableCell({ ...look, children });
 }
 
+function detailsRun(row: Row): TextRun {
+  // The left-to-right mark keeps the times from being drawn into a right-to-left name.
+  const gap = row.kind === 'group' ? ' ' : '\u200e   ';
+  const unbreakable = besideLabel(row).map(detail => detail.replace(/ /g, '\u00a0'));
+  return new TextRun({ style: 'Details', text: gap + unbreakable.join(' ') });
+}
+
 function labelCell(row: Row, columnSpan: number | undefined, keepNext?: true): TableCell {
   const { kind, label } = row;
-  const details = row.details.join(DETAIL_SEPARATOR);
-  const detailsAfter = (gap: string): TextRun[] =>
-    details ? [new TextRun({ style: 'Details', text: gap + details })] : [];
   switch (kind) {
     case 'group': {
-      const children = [
-        new TextRun({ text: label, bold: true }),
-        ...detailsAfter(DETAIL_SEPARATOR),
-      ];
+      const children = [new TextRun({ text: label, bold: true }), detailsRun(row)];
       return cell({ columnSpan }, new Paragraph({ style: 'Group', keepNext, children }));
     }
     case 'item': {
-      // The left-to-right mark keeps the times from being drawn into a right-to-left name.
-      const children = [...runs(label), ...detailsAfter('\u200e   ')];
+      const children = [...runs(label), detailsRun(row)];
       return cell(
         { columnSpan, margins: { left: twips(12) } },
         new Paragraph({ style: 'Item', keepNext, children }),
@@ -58,8 +58,8 @@ function labelCell(row: Row, columnSpan: number | undefined, keepNext?: true): T
     }
     case 'note':
       return cell(
-        { columnSpan, margins: { left: twips(28), bottom: twips(4) } },
-        paragraph('NoteTimes', details, keepNext),
+        { columnSpan, margins: { left: twips(24), top: twips(1), bottom: twips(4) } },
+        paragraph('NoteTimes', row.details.join(DETAIL_SEPARATOR), keepNext),
         ...label.split('\n').map(line => paragraph('NoteText', line, keepNext)),
       );
     case 'subtotal':
