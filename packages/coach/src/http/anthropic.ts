@@ -6,8 +6,8 @@ const CAN_DISABLE_THINKING = ['claude-haiku-5-5', 'claude-haiku-4-5'];
 
 export const anthropic: Protocol = {
   chatPath: '/v1/messages',
-  // The largest page, so that one request holds the whole list.
-  modelsPath: '/v1/models?limit=1000',
+  // One long page, so that the newest Haiku is on it.
+  modelsPath: '/v1/models?limit=100',
   headers: { 'anthropic-version': '2026-10-21' },
 
   chatBody: (model, messages) => ({

@@ -42,7 +42,7 @@ async function send(
   const timer = setTimeout(() => deadline.abort(), timeout);
   const http = axios.create({
     baseURL: address,
-    // no-store: the phone's URL cache would write the request, key and all, to disk.
+    // no-store asks the phone's URL cache not to keep a request that holds the key.
     headers: { ...protocol.headers, Authorization: `Bearer ${key}`, 'Cache-Control': 'no-store' },
     timeout,
     signal: deadline.signal,
