@@ -3,7 +3,13 @@ import type { Plugin } from 'vite';
 
 const APP_SOURCE = /\/mobile\/(App|src\/.+)\.tsx?$/;
 const LIBRARIES =
-  /\/node_modules\/react-native-(reanimated|worklets|gesture-handler|keyboard-controller)\/.+\.[jt]sx?$/;
+  /\/node_modules\/react-native-(worklets|gesture-handler|keyboard-controller)\/.+\.[jt]sx?$/;
+/** The rest of Reanimated runs on the web as it is, and would double the start-up time. */
+const EASINGS = /\/react-native-reanimated\/.+\/Easing\.js$/;
+
+/** Babel is slow, so it sees only files with the directive or a call that takes a worklet. */
+const MAY_HOLD_WORKLET =
+  /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|Gesture\.\w+)[(<]/;
 
 /** Reanimated learns what a worklet depends on from this Babel plugin, on the web too. */
 export function worklets(): Plugin {
@@ -11,7 +17,7 @@ export function worklets(): Plugin {
     name: 'worklets',
     enforce: 'pre',
     transform: {
-      filter: { id: [APP_SOURCE, LIBRARIES], code: /worklet|reanimated|gesture/i },
+      filter: { id: [APP_SOURCE, LIBRARIES, EASINGS], code: MAY_HOLD_WORKLET },
       async handler(source, filename) {
         const result = await transformAsync(source, {
           filename,
@@ -21,7 +27,9 @@ export function worklets(): Plugin {
           parserOpts: {
             plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
           },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+          ],
         });
         return { code: result?.code ?? source, map: result?.map };
       },
