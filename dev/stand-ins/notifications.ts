@@ -43,9 +43,8 @@ export const notifications: Notifications = {
   },
   replacePending: planned =>
     nativeChange('notifications', () => {
-      const past = planned.find(({ at }) => at <= now());
-      if (past) throw new Error(`Notification "${past.id}" is not in the future`);
-      const lastOfEachId = new Map(planned.map(notification => [notification.id, notification]));
+      const future = planned.filter(({ at }) => at > now());
+      const lastOfEachId = new Map(future.map(notification => [notification.id, notification]));
       const soonestFirst = [...lastOfEachId.values()].sort((a, b) => a.at - b.at);
       return { pending: soonestFirst.slice(0, MOST_PENDING) };
     }),

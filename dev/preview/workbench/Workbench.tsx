@@ -13,13 +13,17 @@ import './panel.css';
 export function Workbench(): ReactElement {
   const [phone, setPhone] = useState<Remote | null>(null);
   const [launches, setLaunches] = useState(0);
+  const [relaunching, setRelaunching] = useState(false);
 
   useLayoutEffect(() => {
-    window.beforeLaunch = () => setPhone(window.frames[0]?.phone ?? null);
+    window.beforeLaunch = () => {
+      setPhone(window.frames[0]?.phone ?? null);
+      setRelaunching(false);
+    };
   }, []);
 
   function relaunch(): void {
-    setPhone(null);
+    setRelaunching(true);
     setLaunches(count => count + 1);
   }
 
@@ -33,7 +37,7 @@ export function Workbench(): ReactElement {
         <h1>Wagelight preview</h1>
         <p>The real app on a simulated iPhone. What you enter stays in this browser.</p>
         {phone && (
-          <div className="cards">
+          <div className="cards" inert={relaunching}>
             <RecordCard phone={phone} relaunch={relaunch} />
             <ClockCard phone={phone} />
             <FaultsCard phone={phone} />

@@ -118,6 +118,10 @@
   margin-top: 14px;
   columns: 330px;
   column-gap: 14px;
+
+  &[inert] {
+    opacity: 0.5;
+  }
 }
 
 .card {

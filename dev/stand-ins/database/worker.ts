@@ -8,6 +8,9 @@ const FILE = '/record.sqlite';
 /** The draft is in memory. A scenario is entered there, so a bad one costs nothing. */
 export type DatabaseName = 'record' | 'draft';
 
+// It would warn at each launch that it cannot set up a file system that we do not use.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 const sqlite = loadSqlite();
 const pool: Promise<SAHPoolUtil> = navigator.storage
   .getDirectory()
