@@ -1,7 +1,10 @@
 import { parse } from 'csv-parse/sync';
 import mammoth from 'mammoth';
-import PdfParser from 'pdf2json';
 import { printPdf } from '../../../dev/server/printPdf';
+
+// pdf2json reads this as it loads, and otherwise logs a warning for every file.
+process.env.PDF2JSON_DISABLE_LOGS = '1';
+const PdfParser = require('pdf2json');
 
 const POINTS_PER_UNIT = 16;
 

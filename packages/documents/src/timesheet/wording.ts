@@ -6,6 +6,7 @@ import {
   type HourStyle,
 } from '@wagelight/core/time/format';
 import type { Instant, Zone } from '@wagelight/core/time/instant';
+import { zoneName } from '@wagelight/core/time/relative';
 import { dayOf, offsetMinutes } from '@wagelight/core/time/zone';
 import type { Timesheet, TimesheetNote, TimesheetSitting } from '@wagelight/core/work/timesheet';
 
@@ -59,8 +60,7 @@ export function needsZones({ days }: Timesheet, { zone }: Occasion): boolean {
 
 /** "New York time". A zone that is not a place keeps its name. */
 export function zoneLabel(zone: Zone): string {
-  if (!zone.includes('/') || zone.startsWith('Etc/')) return zone;
-  return `${zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ')} time`;
+  return zone.includes('/') && !zone.startsWith('Etc/') ? zoneName(zone) : zone;
 }
 
 /** Why a sitting's hours may differ from what its start and stop suggest. */
