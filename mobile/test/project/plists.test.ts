@@ -1,3 +1,4 @@
+import { FONTS } from '@wagelight/theme/type';
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -65,9 +66,16 @@ test('the privacy manifest declares no tracking and no collection', () => {
   });
 });
 
-test('the fonts that Info.plist lists are those that the app carries', () => {
+test('the app carries the faces that the theme names, and Info.plist lists them', () => {
   const fonts = membersOf(app, 'Resources').filter(file => file.endsWith('.ttf'));
   expect(fonts.map(file => path.basename(file)).sort()).toEqual([...info.UIAppFonts].sort());
+
+  // A font holds its PostScript name as big-endian UTF-16.
+  const carried = Buffer.concat(fonts.map(file => fs.readFileSync(inIos(file))));
+  const faces = Object.values(FONTS).flatMap(Object.values);
+  expect(faces.filter(face => !carried.includes(Buffer.from(face, 'utf16le').swap16()))).toEqual(
+    [],
+  );
 });
 
 test('every image in the catalog is there, and the icon is as the App Store wants it', async () => {
