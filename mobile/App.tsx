@@ -3,6 +3,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { ICloudCopySync } from './src/providers/ICloudCopySync';
+import { LockScreenSync } from './src/providers/LockScreenSync';
+import { NotificationSync } from './src/providers/NotificationSync';
 import { RecordProvider } from './src/providers/RecordProvider';
 import { Ticker } from './src/providers/Ticker';
 import { ToastAnnouncer } from './src/providers/ToastAnnouncer';
@@ -33,6 +36,9 @@ function Root(): ReactElement {
         <ErrorBoundary fallback={retry => <Failure {...DRAWING_FAILED} onRetry={retry} />}>
           <Ticker />
           <ToastAnnouncer />
+          <LockScreenSync />
+          <NotificationSync />
+          <ICloudCopySync />
           <AppNavigator />
         </ErrorBoundary>
       </RecordProvider>

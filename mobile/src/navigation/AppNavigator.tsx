@@ -2,14 +2,22 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { memoize } from '@wagelight/core/collections';
 import { COLORS, type Scheme } from '@wagelight/theme/colors';
 import type { ReactElement } from 'react';
+import { backupScreens } from '../features/backup/screens';
 import { clientScreens } from '../features/clients/screens';
+import { fastScreens } from '../features/fast/screens';
+import { measuresScreens } from '../features/measures/screens';
+import { monthScreens } from '../features/month/screens';
+import { paychecksScreens } from '../features/paychecks/screens';
 import { settingsScreens } from '../features/settings/screens';
+import { sittingScreens } from '../features/sitting/screens';
 import { timerScreens } from '../features/timer/screens';
 import { timesheetScreens } from '../features/timesheet/screens';
+import { yearScreens } from '../features/year/screens';
 import { useScheme } from '../ui/theme';
 import { ScreenFrame } from './ScreenFrame';
 import { Stack } from './stack';
 import { Tabs } from './Tabs';
+import { useLinks } from './useLinks';
 
 const navigationTheme = memoize((scheme: Scheme) => {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -18,16 +26,27 @@ const navigationTheme = memoize((scheme: Scheme) => {
 
 export function AppNavigator(): ReactElement {
   return (
-    <NavigationContainer theme={navigationTheme(useScheme())} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      {...useLinks()}
+      theme={navigationTheme(useScheme())}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        {backupScreens}
         {clientScreens}
+        {fastScreens}
+        {measuresScreens}
+        {monthScreens}
+        {paychecksScreens}
         {settingsScreens}
+        {sittingScreens}
         {timerScreens}
         {timesheetScreens}
+        {yearScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,11 +5,17 @@ import {
 import { useNavigationState } from '@react-navigation/native';
 import { readRunningSitting } from '@wagelight/record/work/readSitting';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Sun from 'lucide-react-native/icons/sun';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement, ReactNode } from 'react';
 import { useRecordQuery } from '../data/useRecordQuery';
+import { FastScreen } from '../features/fast/FastScreen';
+import { MeasuresScreen } from '../features/measures/MeasuresScreen';
+import { MonthScreen } from '../features/month/MonthScreen';
 import { TimerScreen } from '../features/timer/TimerScreen';
 import { TimesheetScreen } from '../features/timesheet/TimesheetScreen';
 import { TodayScreen } from '../features/today/TodayScreen';
@@ -57,6 +63,13 @@ export function Tabs(): ReactElement {
         getComponent={() => TimesheetScreen}
         options={withIcon(FileText)}
       />
+      <Tab.Screen name="Month" getComponent={() => MonthScreen} options={withIcon(CalendarDays)} />
+      <Tab.Screen
+        name="Measures"
+        getComponent={() => MeasuresScreen}
+        options={withIcon(BookOpen)}
+      />
+      <Tab.Screen name="Fast" getComponent={() => FastScreen} options={withIcon(Hourglass)} />
     </Tab.Navigator>
   );
 }

@@ -1,19 +1,32 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BackupRoutes } from '../features/backup/routes';
 import type { ClientRoutes } from '../features/clients/routes';
+import type { FastRoutes } from '../features/fast/routes';
+import type { MeasuresRoutes } from '../features/measures/routes';
+import type { MonthRoutes } from '../features/month/routes';
+import type { PaychecksRoutes } from '../features/paychecks/routes';
 import type { SettingsRoutes } from '../features/settings/routes';
+import type { SittingRoutes } from '../features/sitting/routes';
 import type { TimerRoutes } from '../features/timer/routes';
 import type { TimesheetRoutes } from '../features/timesheet/routes';
+import type { YearRoutes } from '../features/year/routes';
 
-export type TabRoutes = {
-  Today: undefined;
-  Timer: undefined;
-  Timesheet: undefined;
-};
+export type TabRoutes = Record<
+  'Today' | 'Timer' | 'Timesheet' | 'Month' | 'Measures' | 'Fast',
+  undefined
+>;
 
-export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> } & ClientRoutes &
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> } & BackupRoutes &
+  ClientRoutes &
+  FastRoutes &
+  MeasuresRoutes &
+  MonthRoutes &
+  PaychecksRoutes &
   SettingsRoutes &
+  SittingRoutes &
   TimerRoutes &
-  TimesheetRoutes;
+  TimesheetRoutes &
+  YearRoutes;
 
 export interface ScreenProps<Name extends keyof RootRoutes> {
   route: { params: RootRoutes[Name] };

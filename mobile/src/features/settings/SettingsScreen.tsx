@@ -7,6 +7,10 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { RowCard } from '../../ui/Card';
 import { LinkRow } from '../../ui/ListRow';
 import { Page } from '../../ui/Page';
+import { CopySettings } from '../backup/CopySettings';
+import { PrivacySettings } from '../backup/PrivacySettings';
+import { CoachSettings } from '../fast/CoachSettings';
+import { AlertSettings } from './AlertSettings';
 import { DisplaySettings } from './DisplaySettings';
 
 export function SettingsScreen(): ReactElement {
@@ -28,7 +32,11 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Clients')}
         />
       </RowCard>
+      <CopySettings />
       <DisplaySettings />
+      <AlertSettings />
+      <CoachSettings />
+      <PrivacySettings />
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { isSameName } from '@wagelight/core/text';
-import { dayOf } from '@wagelight/core/time/zone';
 import { rateOn } from '@wagelight/core/work/client';
+import { sittingRate } from '@wagelight/core/work/sittingRate';
 import { readClock, type Clock } from '@wagelight/record/work/readClock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
@@ -15,6 +15,8 @@ import { Notice } from '../../ui/Notice';
 import { TabPage } from '../../ui/TabPage';
 import { NoClients } from '../clients/NoClients';
 import { perHour } from '../clients/rateWords';
+import { TimerThreshold } from '../month/TimerThreshold';
+import { StillWorking } from '../sitting/StillWorking';
 import { ClockFace } from './ClockFace';
 import { Corrections } from './Corrections';
 import { OpenNotes } from './OpenNotes';
@@ -34,8 +36,7 @@ function TimerBody({ clock }: { clock: Clock }): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
   const sitting = running?.sitting;
-  const hourly =
-    sitting?.ownRate ?? rateOn(client, sitting ? dayOf(sitting.start, sitting.zone) : today);
+  const hourly = sitting ? sittingRate(client, sitting) : rateOn(client, today);
 
   return (
     <>
@@ -55,9 +56,11 @@ function TimerBody({ clock }: { clock: Clock }): ReactElement {
           actions={[{ label: 'Show that clock', onPress: () => chooseClient(null) }]}
         />
       )}
+      <StillWorking />
       <ClockFace running={running} />
       <TaskChips clock={clock} />
       {sitting && <OpenNotes sitting={sitting} />}
+      <TimerThreshold client={client} />
       {sitting && <Corrections sitting={sitting} />}
     </>
   );

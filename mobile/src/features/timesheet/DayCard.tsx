@@ -8,9 +8,11 @@ import {
 } from '@wagelight/documents/timesheet/wording';
 import { RADIUS, SPACE } from '@wagelight/theme/metrics';
 import { Fragment, memo, type ReactElement } from 'react';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useHourStyle } from '../../store/preferences';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
+import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { FigureLine } from './FigureLine';
@@ -23,6 +25,7 @@ const SittingLines = memo(function SittingLines({
   withZones: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const hourStyle = useHourStyle();
   const { zone } = sitting;
   const remarks = [
@@ -32,7 +35,11 @@ const SittingLines = memo(function SittingLines({
   ];
 
   return (
-    <Column gap="xs">
+    <Tappable
+      accessibilityHint="Opens the sitting for editing"
+      onPress={() => navigation.navigate('Sitting', { sittingId: sitting.id })}
+      style={styles.sitting}
+    >
       <FigureLine
         title={spanLabel(sitting, zone, hourStyle)}
         figures={sitting.figures}
@@ -60,7 +67,7 @@ const SittingLines = memo(function SittingLines({
           </Fragment>
         ))}
       </Column>
-    </Column>
+    </Tappable>
   );
 });
 
@@ -83,6 +90,7 @@ export const DayCard = memo(function DayCard({
 });
 
 const useStyles = themedStyles(colors => ({
+  sitting: { gap: SPACE.xs },
   tasks: { paddingLeft: SPACE.md, borderLeftWidth: 2, borderLeftColor: colors.border },
   note: {
     paddingHorizontal: SPACE.md,

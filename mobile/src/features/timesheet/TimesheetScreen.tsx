@@ -13,6 +13,7 @@ import { Loaded } from '../../ui/Loaded';
 import { Placeholder } from '../../ui/Placeholder';
 import { TabPage } from '../../ui/TabPage';
 import { NoClients } from '../clients/NoClients';
+import { AddTimeButton } from './AddTimeButton';
 import { useTimesheetChoice } from './choice';
 import { DayCard } from './DayCard';
 import { ExportBar } from './ExportBar';
@@ -55,6 +56,7 @@ export function TimesheetScreen(): ReactElement {
     <TabPage
       eyebrow="By client and week"
       title="Timesheet"
+      action={source && <AddTimeButton source={source} />}
       showsMoney={source !== null}
       isList={source !== null}
       footer={source && <ExportBar source={source} />}

@@ -5,12 +5,16 @@ import type { Today } from '@wagelight/record/today/readToday';
 import type { ReactElement } from 'react';
 import { useLiveWords } from '../../store/useLive';
 import { Strong, Text } from '../../ui/Text';
+import { useFastEnd } from '../fast/useFastEnd';
+import { useNextReminder } from '../measures/useNextReminder';
 
 export function Sentence({
   today: { clock, work, week, hasSittings },
 }: {
   today: Today;
 }): ReactElement {
+  const fastEnd = useFastEnd();
+  const reminder = useNextReminder();
   const parts = useLiveWords(at =>
     todaySentence(
       {
@@ -23,8 +27,8 @@ export function Sentence({
         clock: clock?.running
           ? { taskName: clock.taskName, isOnBreak: breakStart(clock.running.sitting) !== null }
           : null,
-        fastEnd: null,
-        reminder: null,
+        fastEnd,
+        reminder,
       },
       at,
     ),

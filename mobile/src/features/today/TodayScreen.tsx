@@ -6,6 +6,10 @@ import { useRecordQuery } from '../../data/useRecordQuery';
 import { useToday } from '../../store/liveClock';
 import { Loaded } from '../../ui/Loaded';
 import { TabPage } from '../../ui/TabPage';
+import { CopyBanner } from '../backup/CopyBanner';
+import { RestoreOffer } from '../backup/RestoreOffer';
+import { StillWorking } from '../sitting/StillWorking';
+import { TodaySittings } from '../sitting/TodaySittings';
 import { QuickClock } from './QuickClock';
 import { Sentence } from './Sentence';
 import { SevenDays } from './SevenDays';
@@ -25,11 +29,15 @@ export function TodayScreen(): ReactElement {
         {today => (
           <>
             <Sentence today={today} />
+            <StillWorking />
             {today.clock ? <QuickClock clock={today.clock} /> : <Welcome />}
+            <RestoreOffer />
+            <CopyBanner />
             {today.hasSittings && (
               <>
                 <TodayTiles today={today} />
                 <SevenDays today={today} />
+                <TodaySittings />
               </>
             )}
           </>

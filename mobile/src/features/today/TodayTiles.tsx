@@ -9,6 +9,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useLive } from '../../store/useLive';
 import { StatTile, StatTiles } from '../../ui/StatTile';
+import { ThresholdTile } from '../month/ThresholdTile';
 
 interface TotalsTileProps {
   label: string;
@@ -29,8 +30,10 @@ function TotalsTile({ work, range, ...tile }: TotalsTileProps): ReactElement {
 export function TodayTiles({ today: { work, day, week } }: { today: Today }): ReactElement {
   return (
     <StatTiles>
-      <TotalsTile label="Today" icon={Sun} work={work} range={dayRange(day)} />
       <TotalsTile label="This week" icon={Clock} work={work} range={week} />
+      <ThresholdTile
+        otherwise={<TotalsTile label="Today" icon={Sun} work={work} range={dayRange(day)} />}
+      />
     </StatTiles>
   );
 }

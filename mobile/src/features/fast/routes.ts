@@ -1,0 +1,3 @@
+export type FastRoutes = {
+  Coach: undefined;
+};

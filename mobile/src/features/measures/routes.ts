@@ -1,0 +1,3 @@
+export type MeasuresRoutes = {
+  Rule: { ruleId: string };
+};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ThresholdTile({ otherwise }: { otherwise: ReactNode }): ReactNode {
+  return otherwise;
+}

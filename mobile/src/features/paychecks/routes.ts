@@ -1,0 +1,3 @@
+export type PaychecksRoutes = {
+  Paychecks: undefined;
+};

@@ -1,0 +1,40 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/context';
+import { useAskToNotify, useNotificationStatus } from '../../store/notificationStatus';
+import { Notice } from '../../ui/Notice';
+
+/**
+ * Says why alerts cannot arrive. Pass `isAlertOn` beside an alert's own switch: one restored
+ * from another phone is on although this phone has never been asked.
+ */
+export function NotificationTrouble({ isAlertOn = false }: { isAlertOn?: boolean }): ReactNode {
+  const { device } = useServices();
+  const { permission, hasFailed } = useNotificationStatus();
+  const askToNotify = useAskToNotify();
+  const look = { tone: 'warning', icon: BellOff } as const;
+
+  if (permission === 'denied' || (permission === 'not-asked' && isAlertOn)) {
+    const remedy =
+      permission === 'denied'
+        ? { label: 'Open iPhone Settings', onPress: () => device.openSystemSettings() }
+        : { label: 'Allow notifications', onPress: askToNotify };
+    return (
+      <Notice
+        {...look}
+        title="Notifications are off"
+        message="Alerts and reminders cannot reach you until you allow them."
+        actions={[remedy]}
+      />
+    );
+  }
+  return (
+    hasFailed && (
+      <Notice
+        {...look}
+        title="Alerts could not be set"
+        message="Your iPhone did not accept them. Wagelight tries again each time you open it."
+      />
+    )
+  );
+}

@@ -1,0 +1,3 @@
+export function ICloudCopySync(): null {
+  return null;
+}

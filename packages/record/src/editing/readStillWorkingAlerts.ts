@@ -1,0 +1,3 @@
+import type { AlertSource } from '../schedule/source';
+
+export const readStillWorkingAlerts: AlertSource = () => Promise.resolve([]);

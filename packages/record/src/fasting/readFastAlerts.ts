@@ -1,0 +1,3 @@
+import type { AlertSource } from '../schedule/source';
+
+export const readFastAlerts: AlertSource = () => Promise.resolve([]);

@@ -1,0 +1,1 @@
+export type FastingTables = Record<never, never>;

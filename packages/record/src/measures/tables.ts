@@ -1,0 +1,1 @@
+export type MeasuresTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export const measuresMigration: readonly string[] = [];

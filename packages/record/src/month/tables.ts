@@ -1,0 +1,1 @@
+export type MonthTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PaychecksTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TrialTables = Record<never, never>;
