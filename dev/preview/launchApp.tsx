@@ -1,4 +1,5 @@
 import { App } from '@wagelight/mobile/App';
+import { flushSync } from 'react-dom';
 import type { Root } from 'react-dom/client';
 import { startSystem } from '../stand-ins/phone/system';
 import { standIns } from '../stand-ins/services';
@@ -15,7 +16,7 @@ export async function launchApp(root: Root): Promise<void> {
   );
 
   startSystem();
-  window.phone = createRemote(() => root.unmount());
+  window.phone = createRemote(() => flushSync(() => root.render(null)));
   await window.parent.beforeLaunch?.();
   root.render(<App services={standIns} />);
 }

@@ -59,13 +59,18 @@ export class Phone extends PhoneReadings {
 
   /** Loads the page, and holds the app back until `prepare` is done. */
   private async launch(prepare: () => Promise<void>) {
-    const prepared = new Promise<void>((resolve, reject) => {
-      this.beforeLaunch = () => prepare().then(resolve, reject);
+    const launched = new Promise<void>((resolve, reject) => {
       this.page.once('pageerror', reject);
+      this.beforeLaunch = () => {
+        this.beforeLaunch = undefined;
+        const prepared = prepare();
+        prepared
+          .then(() => this.page.evaluate(() => window.phone.launched.then(window.phone.settled)))
+          .then(resolve, reject);
+        return prepared;
+      };
     });
-    await Promise.all([this.page.goto('/'), prepared]);
-    this.beforeLaunch = undefined;
-    await this.page.evaluate(() => window.phone.launched.then(window.phone.settled));
+    await Promise.all([this.page.goto('/'), launched]);
   }
 
   /** Kills the app and opens it again: later if `at` is given, by a link or a notification's id. */
