@@ -1,0 +1,3 @@
+import { definePart } from '../part';
+
+export const fastingPart = definePart({}, () => Promise.resolve());

@@ -1,0 +1,3 @@
+import { definePart } from '../part';
+
+export const monthPart = definePart({}, () => Promise.resolve());

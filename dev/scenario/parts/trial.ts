@@ -1,0 +1,3 @@
+import { definePart } from '../part';
+
+export const trialPart = definePart({}, () => Promise.resolve());
