@@ -25,9 +25,23 @@ const CONNECTION_SETTINGS = [
   'PRAGMA synchronous = EXTRA',
 ];
 
+/** "WAGE" in ASCII. In the file's header, it tells a record from any other SQLite database. */
+const APPLICATION_ID = 0x57414745;
+
+/** How many migrations the file has had. */
+async function readVersion(db: Db): Promise<number> {
+  const { rows } = await sql<{ owner: number; version: number; objects: number }>`
+    SELECT application_id AS owner, user_version AS version,
+      (SELECT count(*) FROM sqlite_schema) AS objects
+    FROM pragma_application_id, pragma_user_version`.execute(db);
+  const [file] = rows;
+  if (file?.owner === APPLICATION_ID && file.version > 0) return file.version;
+  if (file?.owner === 0 && file.version === 0 && file.objects === 0) return 0;
+  throw new Refusal('This file is not a Wagelight record.');
+}
+
 async function migrate(db: Db): Promise<void> {
-  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
-  const version = rows[0]?.user_version ?? 0;
+  const version = await readVersion(db);
   if (version === MIGRATIONS.length) return;
   if (version > MIGRATIONS.length) {
     throw new Refusal(
@@ -36,6 +50,7 @@ async function migrate(db: Db): Promise<void> {
   }
   await db.transaction().execute(async tx => {
     for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(tx);
+    await sql`PRAGMA application_id = ${sql.lit(APPLICATION_ID)}`.execute(tx);
     await sql`PRAGMA user_version = ${sql.lit(MIGRATIONS.length)}`.execute(tx);
   });
 }
@@ -55,7 +70,8 @@ export async function openRecord(driver: SqlDriver): Promise<OpenRecord> {
   return {
     async run(command, input, at) {
       const output = await db.transaction().execute(tx => command(tx, input, at));
-      for (const listener of listeners) listener();
+      // The command is saved by now, and a listener's fault must not make it look failed.
+      for (const listener of listeners) void Promise.resolve().then(listener);
       return output;
     },
     read: (query, ...args) => db.connection().execute(connection => query(connection, ...args)),

@@ -44,9 +44,20 @@ const PERCENT: NumberKind = {
 const GROUPED = /^([1-9]\d{0,2}([,. ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const UNGROUPED = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 
+/** Evens out wide characters, spacing and the unseen marks that come along with pasted text. */
+function plainText(typed: string): string {
+  // Normalizing the whole text would also turn 30² into 302.
+  return typed
+    .replace(/[\uff01-\uff5e]+/g, wide => wide.normalize('NFKC'))
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/\s+/g, ' ')
+    .toLowerCase()
+    .trim();
+}
+
 /** Reads a number as people type it, or says why it cannot be read for certain. */
 export function readTypedNumber(typed: string, kind: NumberKind): TypedNumber {
-  const text = typed.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  const text = plainText(typed);
   if (text.length > LONGEST_INPUT) return { problem: `That is too long. Enter ${kind.example}.` };
 
   const digits = text.replace(kind.dressing, '');
@@ -75,6 +86,10 @@ export function readTypedNumber(typed: string, kind: NumberKind): TypedNumber {
     }
     if (hasPoint || kind.most < 1000) value = asDecimal;
   }
+
+  // 1,2700 is a slip for 1,270 or 12,700, and must not pass as 1.27.
+  if (!asThousands && digits.includes(',') && (ungrouped?.[2]?.length ?? 0) > kind.decimals)
+    return { problem: `Check the comma in ${digits}. Enter ${kind.example}.` };
 
   if (value.decimalPlaces() > kind.decimals)
     return { problem: `Use at most ${kind.decimals} decimal places.` };

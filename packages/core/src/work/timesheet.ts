@@ -1,9 +1,8 @@
 import { groupBy } from '../collections';
 import type { Id } from '../id';
 import type { DecimalText } from '../money/money';
-import { addDays, inForce, type Day, type DayRange } from '../time/calendar';
+import { inForce, type Day, type DayRange } from '../time/calendar';
 import { spanSeconds, type Instant, type Span, type Zone } from '../time/instant';
-import { startOfDay } from '../time/zone';
 import type { Client } from './client';
 import { rowFigures, sumFigures, toHours, type Figures, type Hours } from './figures';
 import { priceWork, type Priced, type Work } from './pricing';
@@ -109,6 +108,12 @@ function notesIn(lines: readonly Line[]): TimesheetNote[] {
     }));
 }
 
+/** The end of a sitting's latest work. Only the day that holds it is shown as running. */
+function workedUntil(sitting: Sitting, now: Instant): Instant {
+  const latest = sitting.segments.filter(segment => spanSeconds(segment, now) > 0).at(-1);
+  return latest ? (latest.end ?? now) : sitting.start;
+}
+
 function lookUp<Item extends { id: Id }>(items: readonly Item[]): (id: Id) => Item {
   const byId = new Map(items.map(item => [item.id, item]));
   return id => {
@@ -159,7 +164,7 @@ export function buildTimesheet(
       zone,
       start,
       end,
-      isRunning: id === work.running?.id && end < startOfDay(addDays(place.day, 1), zone),
+      isRunning: id === work.running?.id && end >= workedUntil(work.running, now),
       byHand,
       breakSeconds: spanSeconds({ start, end }, now) - figures.worked.seconds,
       figures,

@@ -65,6 +65,10 @@ export const workMigration: readonly string[] = [
   ) STRICT, WITHOUT ROWID`,
   `CREATE UNIQUE INDEX oneOpenSegment ON segments ("end" IS NULL) WHERE "end" IS NULL`,
   `CREATE INDEX segmentsByTask ON segments (taskId)`,
+  `CREATE TRIGGER segmentsKeepToTheirClient BEFORE INSERT ON segments
+    WHEN (SELECT clientId FROM tasks WHERE id = new.taskId)
+      <> (SELECT clientId FROM sittings WHERE id = new.sittingId)
+    BEGIN SELECT raise(ABORT, 'The task belongs to another client'); END`,
 
   `CREATE TABLE notes (
     id TEXT NOT NULL PRIMARY KEY,

@@ -4,7 +4,14 @@ import type { Cents } from '@wagelight/core/money/money';
 import { rateField } from '@wagelight/core/money/typed';
 import { Refusal } from '@wagelight/core/refusal';
 import { checked } from '@wagelight/core/text';
-import { ALL_TIME, monthOf, monthRange, type Day, type Month } from '@wagelight/core/time/calendar';
+import {
+  ALL_TIME,
+  dayField,
+  monthOf,
+  monthRange,
+  type Day,
+  type Month,
+} from '@wagelight/core/time/calendar';
 import type { Instant } from '@wagelight/core/time/instant';
 import type { Client, Rate } from '@wagelight/core/work/client';
 import { grossOf, priceWork } from '@wagelight/core/work/pricing';
@@ -23,6 +30,9 @@ export async function setRate(
   tx: Tx,
   { clientId, from, hourly }: Rate & { clientId: Id },
 ): Promise<void> {
+  // A client's first rate is dated before any day that can be chosen.
+  if (from !== ALL_TIME.from) checked(dayField, from);
+  await requireClient(tx, clientId);
   await tx
     .replaceInto('rates')
     .values({ clientId, from, hourly: checked(rateField, hourly) })

@@ -6,6 +6,7 @@ import { lastSegment } from '@wagelight/core/work/sitting';
 import { toBit } from '../sql/bit';
 import type { Db, Tx } from '../sql/database';
 import { prepared, type Slots } from '../sql/prepared';
+import { requireClient } from './readClients';
 import { readRunningSitting } from './readSitting';
 
 const selectTasks = prepared((db, slot: Slots<{ clientId: Id }>) =>
@@ -36,6 +37,7 @@ export async function addTask(tx: Tx, input: Pick<Task, 'clientId' | 'name'>): P
   if (existing?.archived) await archiveTask(tx, { id: existing.id, archived: false });
   if (existing) return existing.id;
 
+  await requireClient(tx, input.clientId);
   const id = newId();
   await tx
     .insertInto('tasks')
