@@ -1,21 +1,31 @@
 import type { Id } from '@wagelight/core/id';
 import { Refusal } from '@wagelight/core/refusal';
-import type { Client, PayRule } from '@wagelight/core/work/client';
+import type { Client, PayRule, Rate } from '@wagelight/core/work/client';
+import { sql } from 'kysely';
 import type { Db } from '../sql/database';
-import { prepared } from '../sql/prepared';
+import { prepared, type Slots } from '../sql/prepared';
 import type { WorkTables } from './tables';
 
-const selectClients = prepared(db =>
+type PayRuleRow = Omit<WorkTables['payRules'], 'clientId'>;
+
+// A history comes as one JSON value, since each row that leaves SQLite costs more than its parsing.
+const ratesJson = sql<string>`(
+  select json_group_array(json_object('from', "from", 'hourly', hourly) order by "from")
+  from rates where clientId = clients.id)`;
+const payRulesJson = sql<string>`(
+  select json_group_array(json_object(
+    'from', "from", 'weeklySeconds', weeklySeconds, 'dailySeconds', dailySeconds,
+    'multiplier', multiplier, 'incrementMinutes', incrementMinutes) order by "from")
+  from payRules where clientId = clients.id)`;
+
+/** A null id means all of them. */
+const selectClients = prepared((db, slot: Slots<{ id: Id | null }>) =>
   db
     .selectFrom('clients')
     .select(['id', 'name', 'archived', 'kind', 'weekStartsOn'])
+    .select([ratesJson.as('rates'), payRulesJson.as('payRules')])
+    .where('id', '=', sql<Id>`coalesce(${slot.id}, id)`)
     .orderBy('name', order => order.collate('nocase')),
-);
-const selectRates = prepared(db =>
-  db.selectFrom('rates').selectAll().orderBy('clientId').orderBy('from'),
-);
-const selectPayRules = prepared(db =>
-  db.selectFrom('payRules').selectAll().orderBy('clientId').orderBy('from'),
 );
 
 function toPayRule({
@@ -24,7 +34,7 @@ function toPayRule({
   dailySeconds,
   multiplier,
   incrementMinutes,
-}: WorkTables['payRules']): PayRule {
+}: PayRuleRow): PayRule {
   const overtime =
     weeklySeconds === null || multiplier === null
       ? null
@@ -32,22 +42,24 @@ function toPayRule({
   return { from, overtime, incrementMinutes };
 }
 
+async function readMatching(db: Db, id: Id | null): Promise<Client[]> {
+  return (await selectClients(db, { id })).map(row => ({
+    ...row,
+    archived: row.archived === 1,
+    rates: JSON.parse(row.rates) as Rate[],
+    payRules: (JSON.parse(row.payRules) as PayRuleRow[]).map(toPayRule),
+  }));
+}
+
 /** Every client by name, archived ones included. */
-export async function readClients(db: Db): Promise<Client[]> {
-  const clients = new Map<Id, Client>();
-  for (const row of await selectClients(db, {})) {
-    clients.set(row.id, { ...row, archived: row.archived === 1, rates: [], payRules: [] });
-  }
-  for (const { clientId, from, hourly } of await selectRates(db, {}))
-    clients.get(clientId)?.rates.push({ from, hourly });
-  for (const row of await selectPayRules(db, {}))
-    clients.get(row.clientId)?.payRules.push(toPayRule(row));
-  return [...clients.values()];
+export function readClients(db: Db): Promise<Client[]> {
+  return readMatching(db, null);
 }
 
 /** Null once the client has been deleted. */
 export async function readClient(db: Db, id: Id): Promise<Client | null> {
-  return (await readClients(db)).find(client => client.id === id) ?? null;
+  const [client] = await readMatching(db, id);
+  return client ?? null;
 }
 
 export async function requireClient(db: Db, id: Id): Promise<Client> {
