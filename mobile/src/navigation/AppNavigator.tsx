@@ -8,6 +8,7 @@ import { fastScreens } from '../features/fast/screens';
 import { measuresScreens } from '../features/measures/screens';
 import { monthScreens } from '../features/month/screens';
 import { paychecksScreens } from '../features/paychecks/screens';
+import { payRulesScreens } from '../features/payRules/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { sittingScreens } from '../features/sitting/screens';
 import { timerScreens } from '../features/timer/screens';
@@ -42,6 +43,7 @@ export function AppNavigator(): ReactElement {
         {measuresScreens}
         {monthScreens}
         {paychecksScreens}
+        {payRulesScreens}
         {settingsScreens}
         {sittingScreens}
         {timerScreens}

@@ -5,6 +5,7 @@ import type { FastRoutes } from '../features/fast/routes';
 import type { MeasuresRoutes } from '../features/measures/routes';
 import type { MonthRoutes } from '../features/month/routes';
 import type { PaychecksRoutes } from '../features/paychecks/routes';
+import type { PayRulesRoutes } from '../features/payRules/routes';
 import type { SettingsRoutes } from '../features/settings/routes';
 import type { SittingRoutes } from '../features/sitting/routes';
 import type { TimerRoutes } from '../features/timer/routes';
@@ -22,6 +23,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> } & BackupRout
   MeasuresRoutes &
   MonthRoutes &
   PaychecksRoutes &
+  PayRulesRoutes &
   SettingsRoutes &
   SittingRoutes &
   TimerRoutes &

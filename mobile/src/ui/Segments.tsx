@@ -8,6 +8,8 @@ import { themedStyles } from './theme';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** In place of an abbreviated label. */
+  spoken?: string;
 }
 
 interface SegmentsProps<Value> {
@@ -34,7 +36,7 @@ export function Segments<Value>({
             key={option.label}
             role="radio"
             aria-checked={chosen}
-            aria-label={option.label}
+            aria-label={option.spoken ?? option.label}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >

@@ -1,10 +1,13 @@
+import { count } from '@wagelight/core/text';
+import { rateOn } from '@wagelight/core/work/client';
 import { archiveClient } from '@wagelight/record/work/clients';
 import { readClientDetails, type ClientDetails } from '@wagelight/record/work/readClientDetails';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { rateOn } from '@wagelight/core/work/client';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useRun } from '../../data/useRun';
@@ -16,6 +19,7 @@ import { LinkRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Page } from '../../ui/Page';
 import { Section } from '../../ui/Section';
+import { describeTerms } from '../payRules/termsWords';
 import { DeleteClientRow } from './DeleteClientRow';
 import { perHour } from './rateWords';
 
@@ -31,6 +35,18 @@ function Details({ client, tasks }: ClientDetails): ReactElement {
           title="Edit name and rate"
           hint={perHour(rateOn(client, today))}
           onPress={() => navigation.navigate('EditClient', { client })}
+        />
+        <LinkRow
+          icon={History}
+          title="Rate history"
+          hint={count(client.rates.length, 'rate')}
+          onPress={() => navigation.navigate('RateHistory', { clientId: client.id })}
+        />
+        <LinkRow
+          icon={SlidersHorizontal}
+          title="Pay rules"
+          hint={describeTerms(client)}
+          onPress={() => navigation.navigate('PayRules', { client })}
         />
       </RowCard>
 

@@ -6,15 +6,14 @@ import type { ReactElement } from 'react';
 import { useRun } from '../../data/useRun';
 import type { ScreenProps } from '../../navigation/routes';
 import { useToday } from '../../store/liveClock';
-import { Field } from '../../ui/form/Field';
 import { FormBox, FormNumber, FormText } from '../../ui/form/fields';
+import { FormChoice } from '../../ui/form/FormChoice';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { useSaveForm } from '../../ui/form/useSaveForm';
 import { DayBox } from '../../ui/form/WhenBoxes';
-import { Segments, type Option } from '../../ui/Segments';
+import type { Option } from '../../ui/Segments';
 import { MonthChanges } from './MonthChanges';
 
-const FROM_WHEN = 'New rate from when?';
 const STARTS: Option<ClientEdit['applies']>[] = [
   { value: 'today', label: 'Today' },
   { value: 'date', label: 'Another date' },
@@ -45,21 +44,17 @@ export function EditClientSheet({ route }: ScreenProps<'EditClient'>): ReactElem
       <FormNumber form={form} name="hourly" label="Hourly rate" />
       {rate && (
         <>
-          <Field
-            label={FROM_WHEN}
+          <FormChoice
+            form={form}
+            name="applies"
+            options={STARTS}
+            label="New rate from when?"
             hint={
               edit.applies === 'mistake'
                 ? `Corrects a mistake: it replaces ${formatAmount(present)} for as long as that has applied.`
                 : undefined
             }
-          >
-            <Segments
-              label={FROM_WHEN}
-              options={STARTS}
-              value={edit.applies}
-              onChange={applies => form.setValue('applies', applies)}
-            />
-          </Field>
+          />
           {edit.applies === 'date' && (
             <FormBox form={form} name="from" box={DayBox} label="First day at the new rate" />
           )}

@@ -1,4 +1,5 @@
 import { formatMinutes, formatWeekdayAndDay } from '@wagelight/core/time/format';
+import type { Figures } from '@wagelight/core/work/figures';
 import type { TimesheetDay, TimesheetSitting } from '@wagelight/core/work/timesheet';
 import {
   noteTimes,
@@ -7,7 +8,7 @@ import {
   zoneLabel,
 } from '@wagelight/documents/timesheet/wording';
 import { RADIUS, SPACE } from '@wagelight/theme/metrics';
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useHourStyle } from '../../store/preferences';
 import { Card } from '../../ui/Card';
@@ -16,6 +17,17 @@ import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { FigureLine } from './FigureLine';
+
+function PayRemark({ figures: { worked, overtime, billed } }: { figures: Figures }): ReactNode {
+  if (overtime.seconds === 0 && billed.seconds === worked.seconds) return null;
+  return (
+    <Text variant="small" ink="primary">
+      {overtime.seconds > 0
+        ? `${formatMinutes(overtime.minutes)} of it is overtime`
+        : `Billed as ${formatMinutes(billed.minutes)}`}
+    </Text>
+  );
+}
 
 const SittingLines = memo(function SittingLines({
   sitting,
@@ -55,6 +67,7 @@ const SittingLines = memo(function SittingLines({
         {sitting.tasks.map(task => (
           <Fragment key={task.id}>
             <FigureLine title={task.name} figures={task.figures} />
+            <PayRemark figures={task.figures} />
             {task.notes.map(note => (
               <Column key={note.id} accessible style={styles.note}>
                 <Text variant="small">{note.text}</Text>

@@ -3,7 +3,7 @@ import { formatMinutes } from '@wagelight/core/time/format';
 import { buildTimesheet, type TimesheetSource } from '@wagelight/core/work/timesheet';
 import { exportTimesheet, type TimesheetFormat } from '@wagelight/documents/timesheet/export';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { thisOccasion } from '../../data/useRun';
 import { useSendDocument } from '../../data/useSendDocument';
 import { useServices } from '../../services/context';
@@ -31,6 +31,7 @@ function ExportButton({
   const { device } = useServices();
   const send = useSendDocument();
   const [withRates] = useFlag(showRatesFlag);
+  const [isPreparing, setIsPreparing] = useState(false);
   const look = useLive(now => {
     const { figures, days } = buildTimesheet(source, now, { withRates });
     const money = figures.cents === null ? '' : ` · ${formatCents(figures.cents)}`;
@@ -43,10 +44,19 @@ function ExportButton({
 
   const exportNow = async (): Promise<void> => {
     const at = thisOccasion(device);
-    await send(await exportTimesheet(buildTimesheet(source, at.now, { withRates }), format, at));
+    setIsPreparing(true);
+    try {
+      // A long Word file holds up the screen, which should first say so.
+      await new Promise(requestAnimationFrame);
+      await send(await exportTimesheet(buildTimesheet(source, at.now, { withRates }), format, at));
+    } finally {
+      setIsPreparing(false);
+    }
   };
 
-  return <Button icon={Share} onPress={exportNow} {...look} />;
+  return (
+    <Button icon={Share} onPress={exportNow} {...(isPreparing ? { label: 'Preparing…' } : look)} />
+  );
 }
 
 export function ExportBar({ source }: { source: TimesheetSource }): ReactElement {

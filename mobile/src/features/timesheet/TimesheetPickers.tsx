@@ -1,15 +1,14 @@
-import { addDays } from '@wagelight/core/time/calendar';
 import { formatRange } from '@wagelight/core/time/format';
+import { stepPeriod } from '@wagelight/core/work/period';
 import type { TimesheetSource } from '@wagelight/core/work/timesheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useFlag } from '../../store/flags';
-import { useToday } from '../../store/liveClock';
 import { RowCard } from '../../ui/Card';
 import { LinkRow, SwitchRow } from '../../ui/ListRow';
 import { Stepper } from '../../ui/Stepper';
-import { useTimesheetChoice } from './choice';
+import { usePeriod, useTimesheetChoice } from './choice';
 import { showRatesFlag } from './flags';
 
 export function TimesheetPickers({
@@ -18,7 +17,7 @@ export function TimesheetPickers({
   source: TimesheetSource;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const today = useToday();
+  const period = usePeriod();
   const [withRates, setWithRates] = useFlag(showRatesFlag);
   return (
     <RowCard>
@@ -30,11 +29,14 @@ export function TimesheetPickers({
       />
       <Stepper
         title={formatRange(work.range)}
-        unit="week"
-        onStep={direction =>
-          useTimesheetChoice.setState(({ day }) => ({ day: addDays(day ?? today, 7 * direction) }))
+        unit={period.unit}
+        onStep={direction => useTimesheetChoice.setState({ period: stepPeriod(period, direction) })}
+        onPressTitle={() =>
+          navigation.navigate('TimesheetPeriod', {
+            range: work.range,
+            weekStartsOn: client.weekStartsOn,
+          })
         }
-        onPressTitle={() => navigation.navigate('TimesheetPeriod', { day: work.range.from })}
       />
       <SwitchRow title="Show rates" isOn={withRates} onChange={setWithRates} />
     </RowCard>

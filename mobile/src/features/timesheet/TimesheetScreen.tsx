@@ -6,40 +6,43 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useFlag } from '../../store/flags';
-import { useToday } from '../../store/liveClock';
 import { useLiveWords } from '../../store/useLive';
 import { CONTENT_STYLE } from '../../ui/Body';
+import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Placeholder } from '../../ui/Placeholder';
 import { TabPage } from '../../ui/TabPage';
 import { NoClients } from '../clients/NoClients';
+import { OvertimeOffer } from '../payRules/OvertimeOffer';
 import { AddTimeButton } from './AddTimeButton';
-import { useTimesheetChoice } from './choice';
+import { usePeriod, useTimesheetChoice } from './choice';
 import { DayCard } from './DayCard';
 import { ExportBar } from './ExportBar';
 import { showRatesFlag } from './flags';
 import { TimesheetPickers } from './TimesheetPickers';
+import { TotalsCard } from './TotalsCard';
 
 const EMPTY = (
   <Placeholder
     icon={CalendarDays}
-    title="No time in this week"
-    message="Start the clock, or choose another week or client."
+    title="No time on these dates"
+    message="Start the clock, add time with the plus button, or choose other dates."
   />
 );
 
 function Days({ source, header }: { source: TimesheetSource; header: ReactElement }): ReactElement {
   const [withRates] = useFlag(showRatesFlag);
-  const { days, withZones } = useLiveWords(at => {
-    const sheet = buildTimesheet(source, at.now, { withRates });
-    return { days: sheet.days, withZones: needsZones(sheet, at) };
+  const { sheet, withZones } = useLiveWords(at => {
+    const built = buildTimesheet(source, at.now, { withRates });
+    return { sheet: built, withZones: needsZones(built, at) };
   });
   return (
     <FlatList
-      data={days}
+      data={sheet.days}
       keyExtractor={({ day }) => day}
       renderItem={({ item }) => <DayCard day={item} withZones={withZones} />}
       ListHeaderComponent={header}
+      ListFooterComponent={sheet.days.length > 0 ? <TotalsCard sheet={sheet} /> : null}
       ListEmptyComponent={EMPTY}
       contentContainerStyle={CONTENT_STYLE}
     />
@@ -48,8 +51,7 @@ function Days({ source, header }: { source: TimesheetSource; header: ReactElemen
 
 export function TimesheetScreen(): ReactElement {
   const choice = useTimesheetChoice();
-  const today = useToday();
-  const query = useRecordQuery(readChosenTimesheet, choice.clientId, choice.day ?? today);
+  const query = useRecordQuery(readChosenTimesheet, choice.clientId, usePeriod());
   const source = query.isSuccess ? query.data : null;
 
   return (
@@ -64,7 +66,15 @@ export function TimesheetScreen(): ReactElement {
       <Loaded query={query}>
         {() =>
           source ? (
-            <Days source={source} header={<TimesheetPickers source={source} />} />
+            <Days
+              source={source}
+              header={
+                <Column gap="md">
+                  <TimesheetPickers source={source} />
+                  <OvertimeOffer work={source.work} />
+                </Column>
+              }
+            />
           ) : (
             <NoClients />
           )

@@ -1,7 +1,7 @@
 import type { Id } from '@wagelight/core/id';
-import type { Day } from '@wagelight/core/time/calendar';
+import type { DayRange, Weekday } from '@wagelight/core/time/calendar';
 
 export type TimesheetRoutes = {
   TimesheetClient: { chosenId: Id };
-  TimesheetPeriod: { day: Day };
+  TimesheetPeriod: { range: DayRange; weekStartsOn: Weekday };
 };

@@ -8,6 +8,7 @@ import { Loaded } from '../../ui/Loaded';
 import { TabPage } from '../../ui/TabPage';
 import { CopyBanner } from '../backup/CopyBanner';
 import { RestoreOffer } from '../backup/RestoreOffer';
+import { OvertimeOffer } from '../payRules/OvertimeOffer';
 import { StillWorking } from '../sitting/StillWorking';
 import { TodaySittings } from '../sitting/TodaySittings';
 import { QuickClock } from './QuickClock';
@@ -31,6 +32,7 @@ export function TodayScreen(): ReactElement {
             <Sentence today={today} />
             <StillWorking />
             {today.clock ? <QuickClock clock={today.clock} /> : <Welcome />}
+            <OvertimeOffer work={today.work} />
             <RestoreOffer />
             <CopyBanner />
             {today.hasSittings && (

@@ -18,7 +18,7 @@ interface SaveFormOptions<Typed, Clean> {
   schema: z.ZodType<Clean, Typed>;
   initial: NoInfer<Typed>;
   /** A `Refusal` is shown beside its field. Resolving to false keeps the form open. */
-  save: (values: Clean) => Promise<unknown>;
+  save: (values: Clean) => unknown;
 }
 
 export type SaveForm<Typed extends FieldValues, Clean> = UseFormReturn<Typed, unknown, Clean> & {

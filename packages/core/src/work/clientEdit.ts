@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { rateField } from '../money/typed';
 import { ALL_TIME, dayField, inForce, type Day } from '../time/calendar';
-import { clientSchema, rateOn, type Client, type Rate } from './client';
+import { clientSchema, rateOn, withEntry, type Client, type Rate } from './client';
 
 export const clientEditSchema = clientSchema.extend({
   /** `mistake` replaces the present rate for as long as it has applied. */
@@ -21,4 +21,19 @@ export function editedRate(client: Client, edit: ClientEdit, today: Day): Rate |
     mistake: inForce(client.rates, today)?.from ?? ALL_TIME.from,
   };
   return { from: from[edit.applies], hourly };
+}
+
+/** Reads a rate's form into the history as it would be. `was` is the rate being changed, if any. */
+export function rateHistorySchema(client: Client, was: Rate | null): z.ZodType<Rate[], Rate> {
+  const others = client.rates.filter(rate => rate.from !== was?.from);
+  const from = was?.from === ALL_TIME.from ? z.string() : dayField;
+  return z
+    .object({
+      hourly: rateField,
+      from: from.refine(
+        day => others.every(rate => rate.from !== day),
+        'Another rate starts on that day. Change that one instead.',
+      ),
+    })
+    .transform(rate => withEntry(others, rate));
 }

@@ -1,17 +1,19 @@
 import type { Id } from '@wagelight/core/id';
-import { weekOf, type Day } from '@wagelight/core/time/calendar';
+import { periodRange, type Period } from '@wagelight/core/work/period';
 import type { TimesheetSource } from '@wagelight/core/work/timesheet';
 import type { Db } from '../sql/database';
 import { readClients } from './readClients';
 import { readCurrentClient } from './readClock';
 import { readTimesheetSource } from './readTimesheet';
 
-/** The week that holds `day`, for the chosen client or else the latest. Null when there is none. */
+/** For the chosen client, or else the latest. Null when there is none. */
 export async function readChosenTimesheet(
   db: Db,
   clientId: Id | null,
-  day: Day,
+  period: Period,
 ): Promise<TimesheetSource | null> {
   const client = (await readCurrentClient(db, clientId)) ?? (await readClients(db))[0];
-  return client ? readTimesheetSource(db, client.id, weekOf(day, client.weekStartsOn)) : null;
+  return client
+    ? readTimesheetSource(db, client.id, periodRange(period, client.weekStartsOn))
+    : null;
 }
