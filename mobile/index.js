@@ -1,3 +1,4 @@
+import './src/adapters/polyfills';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from './App';

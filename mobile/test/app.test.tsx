@@ -2,7 +2,7 @@
 import { native, watch } from './native/phone';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
-import { App } from '../App';
+import { AppRegistry } from 'react-native';
 import { phoneServices } from '../src/adapters/phoneServices';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -15,6 +15,15 @@ jest.mock(
 
 const START = Date.UTC(2027, 0, 12, 14, 5);
 const PATIENCE = { timeout: 10_000 };
+
+function launch() {
+  // As on Hermes.
+  delete Array.prototype.toSorted;
+  const register = watch(AppRegistry, 'registerComponent');
+  require('../index');
+  const PhoneApp = register.mock.calls.find(([name]) => name === 'Wagelight')[1]();
+  render(<PhoneApp />);
+}
 
 beforeAll(() => {
   jest.useFakeTimers({ now: START });
@@ -33,7 +42,7 @@ test('a new user adds a client, runs the clock and sends a timesheet', async () 
   const tap = async (name, role = 'button') =>
     user.press(await screen.findByRole(role, { name, disabled: false }, PATIENCE));
 
-  render(<App services={phoneServices} />);
+  launch();
   await tap('Start a clock');
   expect(hideLaunchScreen).toHaveBeenCalled();
 

@@ -91,3 +91,13 @@ test('a damaged file is refused each time, and left as it is', async () => {
   await expect(launch()).rejects.toThrow('not a database');
   expect(fs.readFileSync(FILE, 'utf8')).toBe(damaged);
 });
+
+test('SELECT DISTINCT works on an engine without toSorted', async () => {
+  delete Array.prototype.toSorted;
+  require('../../src/adapters/polyfills');
+  const record = await launch();
+  await Promise.all(['A', 'B'].map(name => add(record, name)));
+  expect(
+    await record.read(db => db.selectFrom('rates').select('hourly').distinct().execute()),
+  ).toHaveLength(1);
+});

@@ -8,6 +8,11 @@ function connectionTo(name) {
   return connections.get(name);
 }
 
+/** The library's errors carry no SQLite result code. */
+function messageOnly({ message }) {
+  throw new Error(message);
+}
+
 /** After react-native-nitro-sqlite's operations.cpp, on real SQLite. */
 export const NitroSQLite = {
   open(name) {
@@ -19,6 +24,6 @@ export const NitroSQLite = {
     connections.delete(name);
   },
   executeAsync: async (name, sql, params = []) => ({
-    results: await connectionTo(name).execute(sql, params),
+    results: await connectionTo(name).execute(sql, params).catch(messageOnly),
   }),
 };
