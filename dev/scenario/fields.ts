@@ -2,8 +2,16 @@ import { toInstant } from '@wagelight/core/time/instant';
 import { isKnownZone } from '@wagelight/core/time/zone';
 import { z } from 'zod';
 
-export const instantField = z.iso
-  .datetime({ offset: true, error: 'Write a time with its offset, such as 2026-11-02T15:00:00Z.' })
+export const instantField = z
+  .string()
+  // As databases and `date` write a time: a space for the T, and no colon in the offset.
+  .transform(text => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'Write a time with its offset, such as 2026-11-02T15:00:00Z.',
+    }),
+  )
   .transform(text => toInstant(Date.parse(text)));
 
 export const zoneField = z.string().refine(isKnownZone, 'Name a zone, such as America/New_York.');

@@ -16,7 +16,7 @@ const span = (day, from, until) => ({
 
 const scenario = () => ({
   zone: 'America/New_York',
-  now: '2026-11-10T17:00:00.750-05:00',
+  now: '2026-11-10 17:00:00.750-0500',
   workerName: 'A. Worker',
   clients: [
     {
@@ -33,7 +33,7 @@ const scenario = () => ({
       name: 'Elm Care',
       kind: 'employee',
       weekStartsOn: 'sunday',
-      overtime: { dailyHours: 1 },
+      overtime: { dailyHours: '1' },
       rates: [{ from: '2026-01-01', hourly: '20' }],
     },
   ],

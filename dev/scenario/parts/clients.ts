@@ -24,12 +24,14 @@ const multiplier = numberField({
   tooLarge: 'Enter at most 10.',
 }).refine(value => Number(value) >= 1, 'Enter at least 1.');
 
+const plainNumber = numberOrText(z.string().transform(Number));
+const date = z.iso.date('Write a date like 2026-11-02.').pipe(dayField);
 const toSeconds = (hours: number): number => Math.round(hours * 3600);
 
 const overtime = z
   .strictObject({
-    weeklyHours: z.number().min(0.01).max(168).default(40),
-    dailyHours: z.number().min(0.01).max(24).nullable().default(null),
+    weeklyHours: plainNumber.pipe(z.number().min(0.01).max(168)).default(40),
+    dailyHours: plainNumber.pipe(z.number().min(0.01).max(24)).nullable().default(null),
     multiplier: numberOrText(multiplier).default('1.5'),
   })
   .transform((terms): Overtime => ({
@@ -39,7 +41,7 @@ const overtime = z
   }));
 
 const rates = z
-  .array(z.strictObject({ from: dayField, hourly: numberOrText(rateField) }))
+  .array(z.strictObject({ from: date, hourly: numberOrText(rateField) }))
   .min(1, 'Give at least one rate.')
   .refine(
     list => new Set(list.map(rate => rate.from)).size === list.length,
@@ -53,7 +55,10 @@ const client = z
     kind: z.enum(['employee', 'self-employed']).nullable().default(null),
     weekStartsOn: weekday.prefault('monday'),
     overtime: overtime.nullable().default(null),
-    incrementMinutes: z.literal([6, 10, 15, 30]).nullable().default(null),
+    incrementMinutes: plainNumber
+      .pipe(z.literal([6, 10, 15, 30]))
+      .nullable()
+      .default(null),
     archived: z.boolean().default(false),
   })
   .refine(

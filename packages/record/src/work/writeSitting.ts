@@ -24,6 +24,15 @@ const selectLastBefore = prepared((db, slot: Slots<{ id: Id; before: Instant }>)
     .orderBy('start', 'desc')
     .limit(1),
 );
+// The stored zone stays, since this phone may know it only by its offset.
+const upsertSitting = prepared((db, slot: Slots<WorkTables['sittings']>) => {
+  const { id, zone, clientId, start, end, ownRate, byHand } = slot;
+  const changeable = { clientId, start, end, ownRate, byHand, offsetMinutes: slot.offsetMinutes };
+  return db
+    .insertInto('sittings')
+    .values({ id, zone, ...changeable })
+    .onConflict(conflict => conflict.column('id').doUpdateSet(changeable));
+});
 const deleteSegments = prepared((db, slot: Slots<{ id: Id }>) =>
   db.deleteFrom('segments').where('sittingId', '=', slot.id),
 );
@@ -74,21 +83,12 @@ export async function writeSitting(tx: Tx, sitting: Sitting, at: Occasion): Prom
     throw new Refusal('A sitting’s tasks must follow one another, from its start to its end.');
   await refuseClash(tx, sitting, at);
 
-  const { id, clientId, zone, start, end, ownRate } = sitting;
-  const changeable = {
-    clientId,
-    start,
-    end,
-    ownRate,
-    byHand: toBit(sitting.byHand),
+  const { id, byHand } = sitting;
+  await upsertSitting(tx, {
+    ...sitting,
+    byHand: toBit(byHand),
     offsetMinutes: startOffset(sitting),
-  };
-  await tx
-    .insertInto('sittings')
-    .values({ id, zone, ...changeable })
-    .onConflict(conflict => conflict.column('id').doUpdateSet(changeable))
-    .execute();
-
+  });
   await deleteSegments(tx, { id });
   await deleteSlices(tx, { id });
   await insertRows(
