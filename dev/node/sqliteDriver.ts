@@ -1,14 +1,19 @@
+import { memoize } from '@wagelight/core/collections';
 import type { SqlDriver, SqlRow, SqlValue } from '@wagelight/record/sql/driver';
 import Database from 'better-sqlite3';
 
-/** Real SQLite under Node. Like the phone's driver, it prepares each statement anew. */
-export function openNodeDatabase(path = ':memory:'): SqlDriver {
+/** Real SQLite under Node. Like the phone's driver, it prepares each statement anew by default. */
+export function openNodeDatabase(path = ':memory:', { keepStatements = false } = {}): SqlDriver {
   const database = new Database(path);
   // The phone's driver starts with them off, and the record must not rely on ours.
   database.pragma('foreign_keys = OFF');
 
+  const prepare = (sql: string): Database.Statement<[readonly SqlValue[]], SqlRow> =>
+    database.prepare(sql);
+  const statementFor = keepStatements ? memoize(prepare) : prepare;
+
   const execute = (sql: string, params: readonly SqlValue[]): SqlRow[] => {
-    const statement = database.prepare<[readonly SqlValue[]], SqlRow>(sql);
+    const statement = statementFor(sql);
     if (statement.reader) return statement.all(params);
     statement.run(params);
     return [];
