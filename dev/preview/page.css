@@ -39,6 +39,8 @@ body,
   display: flex;
   flex-direction: column;
   overflow: hidden;
+  /* Unhinted letter widths, as on iOS. */
+  text-rendering: geometricPrecision;
 }
 
 /* An iframe has no safe area, so inside the drawn phone whatever measures one gets an iPhone's. */
