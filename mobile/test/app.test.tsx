@@ -36,6 +36,7 @@ afterAll(() => {
 test('a new user adds a client, runs the clock and sends a timesheet', async () => {
   const complaints = [watch(console, 'error'), watch(console, 'warn')];
   const hideLaunchScreen = watch(native.RNBootSplash, 'hide');
+  const showOnLockScreen = watch(native.LockScreen, 'start');
   const share = watch(native.RNShare, 'open');
   const now = watch(phoneServices.device, 'now').mockReturnValue(START);
   const user = userEvent.setup();
@@ -54,6 +55,7 @@ test('a new user adds a client, runs the clock and sends a timesheet', async () 
   now.mockReturnValue(START + 120_000);
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen.getByTestId('earned')).toHaveTextContent('$1.00');
+  expect(showOnLockScreen).toHaveBeenLastCalledWith({ countsFrom: START });
 
   await tap('Stop');
   await screen.findByRole('button', { name: 'Start' }, PATIENCE);
@@ -68,6 +70,7 @@ test('a new user adds a client, runs the clock and sends a timesheet', async () 
     await user.press(tab);
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
+  await tap('Today', 'tab');
   await tap('Settings');
   await screen.findByRole('heading', { name: 'Settings' }, PATIENCE);
 
