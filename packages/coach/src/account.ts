@@ -22,7 +22,7 @@ export const modelField = z
   .string()
   .overwrite(model => model.replace(UNSEEN, '').trim())
   .min(1, 'Enter a model name.')
-  // The model name is kept in the record and its iCloud copy, where a key must never go.
+  // The model name is kept in the record, where a key must never go.
   .refine(model => !/^sk-/i.test(model), 'That looks like a key. Enter a model name here.')
   .max(MODEL_LIMIT, 'That is too long to be a model name.')
   .regex(
@@ -30,8 +30,8 @@ export const modelField = z
     'Enter the model’s ID as your provider lists it, with plain hyphens and no spaces.',
   );
 
-export const accountForm = z
-  .object({ provider: z.enum(COACH_PROVIDERS), key: keyField, model: modelField })
+export const keyForm = z
+  .object({ provider: z.enum(COACH_PROVIDERS), key: keyField })
   // Sending a key to the wrong provider would give it away.
   .refine(({ provider, key }) => provider === 'anthropic' || !key.startsWith('sk-ant-'), {
     path: ['key'],
@@ -41,3 +41,5 @@ export const accountForm = z
     path: ['key'],
     error: 'That is an OpenAI key. Choose OpenAI, or paste an Anthropic key.',
   });
+
+export const accountForm = keyForm.safeExtend({ model: modelField });
