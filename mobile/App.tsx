@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CoachQueue } from './src/features/fast/coach/CoachQueue';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { ICloudCopySync } from './src/providers/ICloudCopySync';
 import { LockScreenSync } from './src/providers/LockScreenSync';
@@ -39,6 +40,7 @@ function Root(): ReactElement {
           <LockScreenSync />
           <NotificationSync />
           <ICloudCopySync />
+          <CoachQueue />
           <AppNavigator />
         </ErrorBoundary>
       </RecordProvider>
