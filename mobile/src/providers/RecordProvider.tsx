@@ -6,6 +6,7 @@ import { RecordContext } from '../data/recordContext';
 import { useServices } from '../services/context';
 import type { Services } from '../services/services';
 import { loadFlags } from '../store/flags';
+import { useFreshStarts } from '../store/freshStart';
 import { resetLiveClock } from '../store/liveClock';
 import { Body } from '../ui/Body';
 import { Failure } from '../ui/Placeholder';
@@ -38,10 +39,15 @@ function createQueryClient(): QueryClient {
   });
 }
 
+function Queries({ children }: { children: ReactNode }): ReactNode {
+  const [client] = useState(createQueryClient);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}
+
 /** Opens the record behind the launch screen, or explains why it will not open. */
 export function RecordProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const [queryClient] = useState(createQueryClient);
+  const freshStarts = useFreshStarts();
   const [launched, setLaunched] = useState<Launch | null>(null);
 
   useEffect(() => {
@@ -62,7 +68,7 @@ export function RecordProvider({ children }: { children: ReactNode }): ReactNode
   }
   return (
     <RecordContext value={launched.record}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <Queries key={freshStarts}>{children}</Queries>
     </RecordContext>
   );
 }

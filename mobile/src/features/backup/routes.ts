@@ -1,3 +1,6 @@
 export type BackupRoutes = {
   Restore: undefined;
+  About: undefined;
+  Licenses: undefined;
+  License: { name: string; text: string };
 };
