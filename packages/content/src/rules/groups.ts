@@ -22,7 +22,7 @@ export const RULE_GROUPS: readonly RuleGroup[] = [
   },
   {
     id: 'hours',
-    label: 'Hours and tax',
+    label: 'Hours',
     title: 'Hours and tax',
     about: 'Federal rules only. Your state may have its own.',
   },

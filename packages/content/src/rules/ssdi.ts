@@ -36,8 +36,9 @@ export const SSDI_RULES: readonly Rule[] = [
     group: 'ssdi',
     title: 'Over the amount, not at it',
     sentence:
-      'Earnings use up a trial work month only when they go over that year’s monthly amount, so earning exactly the amount does not use one.',
+      'Earnings use up a Social Security trial work month only when they go over that year’s monthly amount, so earning exactly the amount does not use one.',
     keyword: 'amount',
+    amount: 'trial-work',
     sources: [SOURCES.yearlyNotice, SOURCES.trialWorkRule],
     action: {
       label: 'Check this month’s earnings',
@@ -50,7 +51,7 @@ export const SSDI_RULES: readonly Rule[] = [
     group: 'ssdi',
     title: '80 hours for yourself',
     sentence:
-      'More than 80 hours of self-employment in a month uses up a trial work month, no matter how little you earn.',
+      'More than 80 hours of self-employment in a month uses up a Social Security trial work month, no matter how little you earn.',
     keyword: 'hours',
     sources: [SOURCES.redBook],
     action: {
@@ -102,6 +103,7 @@ export const SSDI_RULES: readonly Rule[] = [
     sentence:
       'Social Security usually treats work as substantial when the earnings it counts average more than that year’s monthly amount, and calls this substantial gainful activity (SGA).',
     keyword: 'substantial',
+    amount: 'sga',
     sources: [SOURCES.sgaManual, SOURCES.reentitlementRule],
   },
   {
@@ -111,6 +113,7 @@ export const SSDI_RULES: readonly Rule[] = [
     sentence:
       'The higher monthly earnings amount for blind people applies only to Social Security disability insurance, because Supplemental Security Income (SSI) has no substantial-work test for them.',
     keyword: 'blind',
+    amount: 'sga-blind',
     sources: [SOURCES.sgaPage, SOURCES.sgaManual],
   },
   {
@@ -127,7 +130,7 @@ export const SSDI_RULES: readonly Rule[] = [
     group: 'ssdi',
     title: 'Grace period',
     sentence:
-      'Your benefit is still paid for the first month of substantial work after your trial work period and for the two months that follow, whatever you earn in those two.',
+      'After your trial work period you still get your disability benefit for the first month that Social Security counts as substantial work and for the two months that follow, whatever you earn in those two.',
     keyword: 'paid',
     sources: [SOURCES.graceRule],
   },
@@ -136,7 +139,7 @@ export const SSDI_RULES: readonly Rule[] = [
     group: 'ssdi',
     title: 'After the 36 months',
     sentence:
-      'One month of substantial work ends your disability benefit once you have used up both the 36 months after your trial work period and your three paid grace months.',
+      'One month that Social Security counts as substantial work ends your disability benefit once you have used up both the 36 months after your trial work period and your three paid grace months.',
     keyword: 'ends',
     sources: [SOURCES.eligibilityGuides],
   },

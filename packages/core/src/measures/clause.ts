@@ -7,16 +7,16 @@ const ABBREVIATIONS = new Set(
   thurs fri sat sun sra srta dra ud uds aprox ej núm pág ee uu ene abr dic`.split(/\s+/),
 );
 
-/** "U.S", "a.m" and the "J" of a name, but not the word "I". */
-const INITIALS = /^(?:(?:[A-Za-z]\.)+[A-Za-z]|[A-HJ-Za-z])$/;
+/** "U.S", "9a.m" and the "J" of a name, but not the word "I". */
+const INITIALS = /^(?:[\d:]*(?:[A-Za-z]\.)+[A-Za-z]|[A-HJ-Za-z])$/;
 
 function isFullStop(before: string, after: string): boolean {
-  // Inside "1,270.00", "a.m." or "ssa.gov", or after the number of a list.
-  if (/^[A-Za-z\d]/.test(after) || /^\d{1,2}$/.test(before)) return false;
+  // Inside "1,270.00", "a.m." or "ssa.gov". In "wages.Then" the space was only left out.
+  if (/^(?![A-Z][a-z])[A-Za-z\d]/.test(after)) return false;
+  const isListNumber = /^\d{1,2}$/.test(before);
   const word = before.split(/[\s("“¿¡]/).pop() ?? '';
-  const letters = word.replace(/^\d+/, '');
-  if (/^no$/i.test(letters)) return !/^ ?\d/.test(after);
-  return !ABBREVIATIONS.has(letters.toLowerCase()) && !INITIALS.test(letters);
+  if (/^no$/i.test(word)) return !/^ \d/.test(after);
+  return !isListNumber && !ABBREVIATIONS.has(word.toLowerCase()) && !INITIALS.test(word);
 }
 
 function endsClause(mark: string, before: string, after: string): boolean {

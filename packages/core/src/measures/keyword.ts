@@ -22,16 +22,20 @@ const FILLERS = new Set(
   son su sus sí también te tengo tiene todas todo todos tu tus un una y ya yo`.split(/\s+/),
 );
 
-function meaningfulWords(text: string): string[] {
-  const words: string[] = text.match(WORD) ?? [];
-  return words.filter(word => !FILLERS.has(word.normalize('NFC').toLowerCase().replace(/’/g, "'")));
+function wordsOf(text: string): string[] {
+  return text.match(WORD) ?? [];
+}
+
+function isMeaningful(word: string): boolean {
+  return !FILLERS.has(word.normalize('NFC').toLowerCase().replace(/’/g, "'"));
 }
 
 /** The words that could stand for a wording, each once, in order. Emoji serve when no word does. */
 export function keywordChoices(wording: string): string[] {
-  const meaningful = meaningfulWords(wording);
+  const clause = firstClause(wording);
+  const all = [clause, wording.trim().slice(clause.length)].flatMap(wordsOf);
   const words =
-    meaningful.length > 0 ? meaningful : (wording.match(WORD) ?? firstClause(wording).split(/\s+/));
+    [all.filter(isMeaningful), all].find(list => list.length > 0) ?? clause.split(/\s+/);
   return [...groupBy(words, word => word.toLowerCase()).values()].map(([word]) => word);
 }
 
@@ -45,7 +49,7 @@ export function keywordOf(wording: string, preferred: readonly (string | null)[]
     const found = choices.find(word => wanted !== null && isSameName(word, wanted));
     if (found !== undefined) return found;
   }
-  const opening = meaningfulWords(firstClause(wording));
+  const opening = wordsOf(firstClause(wording)).filter(isMeaningful);
   const words = opening.length > 0 ? opening : choices;
   return (
     words.find(word => word.startsWith('$')) ??

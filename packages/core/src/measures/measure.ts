@@ -5,7 +5,7 @@ import { firstClause } from './clause';
 import { settles } from './completions';
 import { keywordOf } from './keyword';
 import type { Rule } from './rule';
-import { turnsUpTo, type Schedule } from './schedule';
+import { turnsAfter, turnsUpTo, type Schedule, type Turn } from './schedule';
 
 /** Full words, first clause, one keyword, nothing. */
 export type Level = 0 | 1 | 2 | 3;
@@ -48,6 +48,13 @@ export function reminderWording(measure: Measure): string | null {
     case SILENT:
       return null;
   }
+}
+
+/** Null while the reminder is off. */
+export function nextTurn({ schedule, onSince }: Measure, moment: Moment): Turn | null {
+  if (onSince === null) return null;
+  const [next] = turnsAfter(schedule, moment);
+  return next ?? null;
 }
 
 /** The latest date that came while the reminder was on, if the action is still not done for it. */

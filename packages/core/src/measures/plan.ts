@@ -3,12 +3,12 @@ import type { PlannedNotification } from '../notifications/planned';
 import { PENDING_LIMIT } from '../notifications/schedule';
 import type { Moment } from '../time/instant';
 import type { Upcoming } from '../today/sentence';
-import { reminderWording, type Measure } from './measure';
+import { nextTurn, reminderWording, type Measure } from './measure';
 import { actionOf } from './rule';
 import { turnsAfter } from './schedule';
 
 /** It names no rule, so that a reminder faded to a keyword shows only that. */
-export const REMINDER_TITLE = 'Reminder';
+const REMINDER_TITLE = 'Reminder';
 
 /** The rest are left to threshold, clock and fasting alerts, which would push out the furthest. */
 const PLACES = PENDING_LIMIT - 8;
@@ -46,14 +46,11 @@ export function planReminders(measures: readonly Measure[], moment: Moment): Pla
   return planned;
 }
 
-/** The soonest action of the reminders given, whether or not it has faded away. */
-export function nextAction(
-  reminders: readonly Pick<Measure, 'rule' | 'schedule'>[],
-  moment: Moment,
-): Upcoming | null {
-  const upcoming = reminders.flatMap(({ rule, schedule }) => {
-    const [next] = turnsAfter(schedule, moment);
-    return next ? [{ phrase: actionOf(rule).phrase, at: next.at }] : [];
+/** The soonest action whose reminder is on, whether or not it has faded away. */
+export function nextAction(measures: readonly Measure[], moment: Moment): Upcoming | null {
+  const upcoming = measures.flatMap(measure => {
+    const next = nextTurn(measure, moment);
+    return next ? [{ phrase: actionOf(measure.rule).phrase, at: next.at }] : [];
   });
   return upcoming.sort((a, b) => a.at - b.at)[0] ?? null;
 }

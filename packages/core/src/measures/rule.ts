@@ -1,3 +1,4 @@
+import type { PresetId } from '../month/threshold';
 import type { Day } from '../time/calendar';
 import type { Schedule } from './schedule';
 
@@ -29,6 +30,8 @@ export interface Rule {
   /** The word of the sentence that best calls it to mind. */
   keyword: string;
   sources: readonly RuleSource[];
+  /** The yearly amount that the sentence speaks of. It is shown beside it, so the sentence lasts. */
+  amount?: PresetId;
   /** Left out of a rule that is only to be known. */
   action?: RuleAction;
 }

@@ -15,9 +15,10 @@ import type { Instant, Moment, Zone } from '../time/instant';
 import { instantAt, todayAt } from '../time/zone';
 
 export const MOST_DATES = 24;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 const DAY_OF_MONTH = 'Enter a day from 1 to 31.';
-export const dayOfMonthField = z.int(DAY_OF_MONTH).min(1, DAY_OF_MONTH).max(31, DAY_OF_MONTH);
+const dayOfMonthField = z.int(DAY_OF_MONTH).min(1, DAY_OF_MONTH).max(31, DAY_OF_MONTH);
 
 /** Dates that come every year, as `MM-DD`. The year 2000 had a February 29. */
 const yearlyDatesField = z
@@ -30,7 +31,7 @@ const time = { hour: z.int().min(0).max(23), minute: z.int().min(0).max(59) };
 
 export const scheduleSchema = z.discriminatedUnion('repeat', [
   z.object({ repeat: z.literal('daily'), ...time }),
-  z.object({ repeat: z.literal('weekly'), weekday: z.literal([1, 2, 3, 4, 5, 6, 7]), ...time }),
+  z.object({ repeat: z.literal('weekly'), weekday: z.literal(WEEKDAYS), ...time }),
   z.object({ repeat: z.literal('monthly'), dayOfMonth: dayOfMonthField, ...time }),
   z.object({ repeat: z.literal('dates'), dates: yearlyDatesField, ...time }),
 ]);
