@@ -10,16 +10,24 @@ export interface PaidTotals {
   byPeriod: Cents;
 }
 
+function periodDaysBefore(period: PayPeriod, day: Day): number {
+  if (day <= period.periodStart) return 0;
+  return day > period.periodEnd ? periodDays(period) : daysBetween(period.periodStart, day);
+}
+
+/** How many of a period's days fall in a range. */
+export function periodDaysIn(period: PayPeriod, { from, until }: DayRange): number {
+  if (period.periodEnd < from) return 0;
+  return periodDaysBefore(period, until) - periodDaysBefore(period, from);
+}
+
 /**
  * The share of a paycheck's gross that falls on a range's calendar days. It is the step between
  * rounded running totals, so the parts add up to the paycheck however its period is cut.
  */
 export function partIn(paycheck: PayPeriod & { gross: Cents }, range: DayRange): Cents {
-  const days = periodDays(paycheck);
-  const before = (day: Day): Cents => {
-    const elapsed = Math.max(0, Math.min(days, daysBetween(paycheck.periodStart, day)));
-    return Math.round((paycheck.gross * elapsed) / days);
-  };
+  const before = (day: Day): Cents =>
+    Math.round((paycheck.gross * periodDaysBefore(paycheck, day)) / periodDays(paycheck));
   return before(range.until) - before(range.from);
 }
 

@@ -39,6 +39,17 @@ h2 { font-size: 10.5pt; color: #${accent}; }
 .subtotal, .total { margin-top: 2pt; padding-top: 3pt; font-weight: bold; border-top: 0.5pt solid #${rule}; }
 .total { padding-bottom: 3pt; border-top-color: #${ink}; border-bottom: 2.25pt double #${ink}; }
 
+.caption { padding-top: 20pt; font: 13pt/1.2 Georgia, "Times New Roman", serif; color: #${ink}; }
+.sides { display: flex; font-size: 9pt; }
+.sides > div { flex: 1 1 50%; }
+.sides > div + div { margin-left: 18pt; }
+.sides .heading { padding-top: 7pt; align-items: flex-end; }
+.sides section + section { padding-top: 6pt; }
+.sides h2 { font-size: 9pt; }
+.sides .item { padding: 1.5pt 0; }
+.sides .details { display: block; }
+.sides .note { margin: 4pt 0 0; }
+
 .remarks { padding-top: 10pt; }
 .signature { display: flex; padding-top: 32pt; }
 .signature p { flex: 1; padding-top: 2pt; border-top: 0.5pt solid #${ink}; }

@@ -1,3 +1,5 @@
+import { groupBy } from '@wagelight/core/collections';
+
 /** A document's whole wording and order. Text, HTML and Word only set it in type. */
 export interface Paper {
   title: string;
@@ -22,6 +24,8 @@ export interface Fact {
 }
 
 export interface PaperTable {
+  /** In HTML, tables with one caption stand under it, the first beside the rest. */
+  caption?: string;
   title: string;
   /** Of the figure columns, which stand to the right of each row's label. */
   headings: string[];
@@ -42,4 +46,9 @@ export const DETAIL_SEPARATOR = ' · ';
 
 export function fullTitle({ title, period }: Paper): string {
   return `${title}, ${period}`;
+}
+
+/** The tables in order, with those that share a caption together. */
+export function tableGroups({ tables }: Paper): [PaperTable, ...PaperTable[]][] {
+  return [...groupBy(tables, table => table.caption ?? table).values()];
 }

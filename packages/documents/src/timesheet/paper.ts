@@ -1,22 +1,17 @@
 import { ESTIMATE_FOOTER, formatCents } from '@wagelight/core/money/format';
 import type { Occasion } from '@wagelight/core/time/entered';
-import { formatDate, formatRange, formatTime } from '@wagelight/core/time/format';
-import { todayAt } from '@wagelight/core/time/zone';
+import { formatRange } from '@wagelight/core/time/format';
 import type { Timesheet } from '@wagelight/core/work/timesheet';
 import type { Fact, Paper } from '../paper/paper';
-import { formatHours, timesheetTables } from './tables';
+import {
+  EXACT_TIMES_REMARK,
+  formatHours,
+  INCREMENT_REMARK,
+  ROUNDING_REMARK,
+  whoAndWhen,
+} from '../paper/wording';
+import { timesheetTables } from './tables';
 import { hoursColumns } from './wording';
-
-function facts({ workerName, clientName }: Timesheet, at: Occasion): Fact[] {
-  return [
-    { label: 'Worker', value: workerName },
-    { label: 'Client', value: clientName },
-    {
-      label: 'Prepared',
-      value: `${formatDate(todayAt(at))}, ${formatTime(at.now, at.zone, at.hourStyle)}`,
-    },
-  ].filter(({ value }) => value !== '');
-}
 
 function totals(sheet: Timesheet): Fact[] {
   const { figures } = sheet;
@@ -41,9 +36,9 @@ function remarks({ days, withRates, hasIncrement }: Timesheet): string[] {
     sittings.some(({ tasks }) => tasks.some(({ notes }) => notes.length > 0)),
   );
   return [
-    'Hours are in decimals, and rows are rounded so that they add up to the total.',
-    hasIncrement && 'Billed hours round each task up to the billing increment.',
-    withRates && 'Amounts come from exact times, not from the two decimals shown.',
+    ROUNDING_REMARK,
+    hasIncrement && INCREMENT_REMARK,
+    withRates && EXACT_TIMES_REMARK,
     hasNotes && 'The hours of a note are not added to any total.',
   ].filter(remark => remark !== false);
 }
@@ -53,7 +48,7 @@ export function timesheetPaper(sheet: Timesheet, at: Occasion): Paper {
   return {
     title: 'Timesheet',
     period: formatRange(sheet.range),
-    facts: facts(sheet, at),
+    facts: whoAndWhen(sheet.workerName, sheet.clientName, at),
     totals: totals(sheet),
     notices: notices(sheet),
     tables: timesheetTables(sheet, at),

@@ -1,9 +1,8 @@
 import { groupBy } from '@wagelight/core/collections';
 import { formatAmount, formatCents } from '@wagelight/core/money/format';
-import { groupThousands } from '@wagelight/core/text';
 import { yearOf } from '@wagelight/core/time/calendar';
 import type { Occasion } from '@wagelight/core/time/entered';
-import { formatHundredths, formatWeekdayAndDay } from '@wagelight/core/time/format';
+import { formatWeekdayAndDay } from '@wagelight/core/time/format';
 import type { Zone } from '@wagelight/core/time/instant';
 import { sumFigures, type Figures, type Hours } from '@wagelight/core/work/figures';
 import type {
@@ -14,6 +13,7 @@ import type {
   TimesheetTask,
 } from '@wagelight/core/work/timesheet';
 import type { PaperTable, Row } from '../paper/paper';
+import { formatHours } from '../paper/wording';
 import {
   hoursColumns,
   needsZones,
@@ -22,11 +22,6 @@ import {
   spanLabel,
   zoneLabel,
 } from './wording';
-
-/** "1,840.25" */
-export function formatHours({ hundredths }: Hours): string {
-  return formatHundredths(hundredths).replace(/^\d{4,}/, groupThousands);
-}
 
 const inHours = (hours: Hours): string => `${formatHours(hours)} hours`;
 

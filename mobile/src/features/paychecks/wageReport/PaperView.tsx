@@ -1,0 +1,117 @@
+import {
+  DETAIL_SEPARATOR,
+  fullTitle,
+  tableGroups,
+  type Paper,
+  type PaperTable,
+} from '@wagelight/documents/paper/paper';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { CONTENT_STYLE } from '../../../ui/Body';
+import { Card } from '../../../ui/Card';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { FactLine } from '../FactLine';
+
+/** A phone is too narrow for a page's columns. Each row shows one at the right, and the rest beneath. */
+const LEADING_COLUMNS = ['Amount', 'Gross'];
+
+function TableLines({ title, headings, rows }: PaperTable): ReactElement {
+  const leading = headings.findIndex(heading => LEADING_COLUMNS.includes(heading));
+  return (
+    <>
+      <Text variant="label" ink="primary" role="heading">
+        {title}
+      </Text>
+      {rows.map(({ kind, label, details, cells }, index) => {
+        const others = cells.flatMap((cell, column) =>
+          column === leading || cell === ''
+            ? []
+            : `${headings[column] ?? ''} ${cell}`.replace(/ /g, '\u00a0'),
+        );
+        return (
+          <FactLine
+            key={index}
+            label={label}
+            value={cells[leading]}
+            hint={[...details, ...others].join(DETAIL_SEPARATOR)}
+            weight={kind === 'total' || kind === 'subtotal' ? 'bold' : undefined}
+            ink={cells.length === 0 ? 'muted' : undefined}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+function TablesCard({ tables }: { tables: [PaperTable, ...PaperTable[]] }): ReactElement {
+  const [{ caption }] = tables;
+  return (
+    <Card>
+      {caption !== undefined && (
+        <Text weight="bold" role="heading">
+          {caption}
+        </Text>
+      )}
+      {tables.map((table, index) => (
+        <Fragment key={index}>
+          {caption !== undefined && <Divider />}
+          <TableLines {...table} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+function Masthead({ paper }: { paper: Paper }): ReactElement {
+  return (
+    <Card>
+      <Text variant="heading" role="heading">
+        {fullTitle(paper)}
+      </Text>
+      <Text variant="small" ink="muted">
+        {paper.facts.map(({ label, value }) => `${label}: ${value}`).join('\n')}
+      </Text>
+      <Divider />
+      {paper.totals.map((total, index) => (
+        <FactLine key={index} weight="bold" {...total} />
+      ))}
+      <Divider />
+      <Text variant="small" ink="muted">
+        {paper.notices.join(' ')}
+      </Text>
+    </Card>
+  );
+}
+
+/** A document's words and figures as a list that scrolls by itself, with `children` above them. */
+export function PaperView({
+  paper,
+  children,
+}: {
+  paper: Paper;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <FlatList
+      data={tableGroups(paper)}
+      keyExtractor={(_, index) => String(index)}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      renderItem={({ item }) => <TablesCard tables={item} />}
+      ListHeaderComponent={
+        <Column gap="md">
+          {children}
+          <Masthead paper={paper} />
+        </Column>
+      }
+      ListFooterComponent={
+        <Text variant="small" ink="muted">
+          {paper.remarks.join(' ')}
+        </Text>
+      }
+      contentContainerStyle={CONTENT_STYLE}
+    />
+  );
+}
