@@ -1,4 +1,4 @@
-import type { DecimalText } from '../money/money';
+import { Money, type Cents, type DecimalText } from '../money/money';
 import { inForce, yearOf, type Month } from '../time/calendar';
 
 export const PRESET_IDS = ['trial-work', 'sga', 'sga-blind'] as const;
@@ -52,4 +52,15 @@ export function thresholdIn(history: ThresholdHistory, month: Month): Threshold 
   if (setting.preset === null) return { ...setting, borrowedFrom: null };
   const { year, amount } = figureFor(history.figures, setting.preset, yearOf(month));
   return { ...setting, amount, borrowedFrom: year === yearOf(month) ? null : year };
+}
+
+export function centsOf({ amount }: Threshold): Cents {
+  return Money.of(amount).cents();
+}
+
+/** From this share of the amount on, a month is near it. */
+export const NEAR_PERCENT = 80;
+
+export function nearMark(amount: Cents): Cents {
+  return Math.ceil((amount * NEAR_PERCENT) / 100);
 }

@@ -8,10 +8,18 @@ import {
 } from '@wagelight/core/month/threshold';
 import type { Month } from '@wagelight/core/time/calendar';
 import type { Db } from '../sql/database';
-import { prepared } from '../sql/prepared';
+import { prepared, type Slots } from '../sql/prepared';
 import type { MonthTables } from './tables';
 
 const selectChanges = prepared(db => db.selectFrom('thresholds').selectAll().orderBy('from'));
+const selectChangeInForce = prepared((db, slot: Slots<{ month: Month }>) =>
+  db
+    .selectFrom('thresholds')
+    .selectAll()
+    .where('from', '<=', slot.month)
+    .orderBy('from', 'desc')
+    .limit(1),
+);
 const selectGivenFigures = prepared(db => db.selectFrom('presetAmounts').selectAll());
 
 function toSetting(row: MonthTables['thresholds']): ThresholdSetting | null {
@@ -32,15 +40,18 @@ export async function readPresetFigures(db: Db): Promise<PresetFigures> {
   return figures;
 }
 
-/** Enough for `thresholdIn` to resolve any month. */
-export async function readThresholdHistory(db: Db): Promise<ThresholdHistory> {
-  const rows = await selectChanges(db, {});
+async function toHistory(db: Db, rows: MonthTables['thresholds'][]): Promise<ThresholdHistory> {
   return {
     changes: rows.map(row => ({ from: row.from, setting: toSetting(row) })),
     figures: await readPresetFigures(db),
   };
 }
 
+/** Enough for `thresholdIn` to resolve any month. */
+export async function readThresholdHistory(db: Db): Promise<ThresholdHistory> {
+  return toHistory(db, await selectChanges(db, {}));
+}
+
 export async function readThreshold(db: Db, month: Month): Promise<Threshold | null> {
-  return thresholdIn(await readThresholdHistory(db), month);
+  return thresholdIn(await toHistory(db, await selectChangeInForce(db, { month })), month);
 }

@@ -1,0 +1,72 @@
+import { formatShortAmount } from '../money/format';
+import { linkTo } from '../notifications/links';
+import type { PlannedNotification } from '../notifications/planned';
+import { count } from '../text';
+import { monthOf } from '../time/calendar';
+import { MINUTE, SECOND, type Instant, type Moment } from '../time/instant';
+import { breakStart, type Sitting } from '../work/sitting';
+import type { Watch } from './figures';
+import { centsOf, NEAR_PERCENT, nearMark } from './threshold';
+import { workingOn } from './workingOn';
+
+const WARNING = 15 * MINUTE;
+/** An alert that is due as work begins waits this long, or it would be past before it is set. */
+const HEAD_START = 5 * SECOND;
+
+/** The start of the sitting, or the end of its last break. */
+function unbrokenSince({ start, segments }: Sitting): Instant {
+  const afterGaps = segments.filter((segment, index) => segments[index - 1]?.end !== segment.start);
+  return afterGaps.at(-1)?.start ?? start;
+}
+
+function warningWords(left: number, name: string): { title: string; body: string } {
+  if (left < MINUTE)
+    return { title: 'No time left this month', body: `This sitting takes you to ${name} or over.` };
+  const minutes = count(Math.floor(left / MINUTE), 'minute');
+  return { title: `${minutes} left`, body: `Working on reaches ${name} in about ${minutes}.` };
+}
+
+/** A month's two alerts, if the clock runs on. One whose time has passed has already fired. */
+export function thresholdAlerts(
+  { work, threshold }: Watch,
+  at: Moment & { withDetails: boolean },
+): PlannedNotification[] {
+  const { running } = work;
+  const client = work.clients.find(({ id }) => id === running?.clientId);
+  if (!threshold.alertAt80 || !running || !client || breakStart(running) !== null) return [];
+
+  const course = workingOn(work, client, at);
+  const amount = centsOf(threshold);
+  const month = monthOf(work.range.from);
+  const link = linkTo({ tab: 'Timer' });
+  const name = at.withDetails
+    ? `${formatShortAmount(threshold.amount)} (${threshold.label})`
+    : 'your monthly amount';
+  // With an increment, a switch of task adds money at once, so it is a new start.
+  const earliest = (course.isRoundedUp ? course.start : unbrokenSince(running)) + HEAD_START;
+  const alerts: PlannedNotification[] = [];
+
+  const nearAt = course.firstMeeting(nearMark(amount));
+  if (nearAt !== null && nearAt > course.start) {
+    alerts.push({
+      id: `threshold-80-${month}`,
+      at: Math.max(nearAt, earliest),
+      title: `You are at ${NEAR_PERCENT}%`,
+      body: `This month’s estimate has come to ${NEAR_PERCENT}% of ${name}.`,
+      link,
+    });
+  }
+
+  const reachesAt = course.firstMeeting(amount);
+  const wasOver = reachesAt === course.start && course.firstMeeting(amount + 1) === course.start;
+  if (reachesAt !== null && !wasOver) {
+    const warnAt = Math.max(reachesAt - WARNING, earliest);
+    alerts.push({
+      id: `threshold-warning-${month}`,
+      at: warnAt,
+      ...warningWords(reachesAt - warnAt, name),
+      link,
+    });
+  }
+  return alerts;
+}

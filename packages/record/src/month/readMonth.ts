@@ -1,0 +1,37 @@
+import type { MonthSource, Watch } from '@wagelight/core/month/figures';
+import { monthRange, type Month } from '@wagelight/core/time/calendar';
+import type { Client } from '@wagelight/core/work/client';
+import type { Db } from '../sql/database';
+import { readCurrentClient } from '../work/readClock';
+import { readWork } from '../work/readWork';
+import { readOutgoings } from './outgoings';
+import { readThreshold } from './readThreshold';
+
+export async function readMonth(db: Db, month: Month): Promise<MonthSource> {
+  return {
+    month,
+    work: await readWork(db, monthRange(month)),
+    threshold: await readThreshold(db, month),
+    outgoings: {
+      deduction: await readOutgoings(db, 'deduction', month),
+      cost: await readOutgoings(db, 'cost', month),
+    },
+  };
+}
+
+/** Null for a month with no threshold, whose work is then not read. */
+export async function readWatch(db: Db, month: Month): Promise<Watch | null> {
+  const threshold = await readThreshold(db, month);
+  return threshold && { threshold, work: await readWork(db, monthRange(month)) };
+}
+
+/** The same, with the client whose clock is running or would start next. */
+export async function readWatchAndClient(
+  db: Db,
+  month: Month,
+): Promise<{ watch: Watch; client: Client } | null> {
+  const watch = await readWatch(db, month);
+  if (!watch) return null;
+  const client = await readCurrentClient(db, watch.work.running?.clientId ?? null);
+  return client && { watch, client };
+}
