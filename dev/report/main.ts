@@ -3,10 +3,11 @@ import { resolve } from 'node:path';
 import { openRecord } from '@wagelight/record/open';
 import { openNodeDatabase } from '../node/sqliteDriver';
 import { loadScenario } from '../scenario/load';
+import { months } from './months';
 import { usageError, type Subcommand } from './subcommand';
 import { timesheet } from './timesheet';
 
-const SUBCOMMANDS = new Map<string, Subcommand>(Object.entries({ timesheet }));
+const SUBCOMMANDS = new Map<string, Subcommand>(Object.entries({ months, timesheet }));
 
 function readJson(file: string): unknown {
   // npm runs a script from the project's root, wherever it was called from.

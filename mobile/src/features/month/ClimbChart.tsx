@@ -66,6 +66,11 @@ export function ClimbChart({ source, figures }: ClimbChartProps): ReactElement {
   const line = `M${[0, ...climb].map((cents, day) => `${x(day)} ${y(cents)}`).join('L')}`;
   const tip = { cx: x(climb.length), cy: y(gross) };
   const reach = reachPoint(progress?.standing);
+  // The corner by the amount's line that the climb leaves free.
+  const amountPlace =
+    (climb.slice(0, days / 2).at(-1) ?? 0) > amount
+      ? ({ dx: width, dy: Math.min(y(amount) + 14, BASE - 4), textAnchor: 'end' } as const)
+      : { dy: y(amount) - 6 };
   const todayX = x(daysBetween(range.from, useToday()) + 1);
 
   return (
@@ -86,7 +91,7 @@ export function ClimbChart({ source, figures }: ClimbChartProps): ReactElement {
               <Label
                 {...LABEL}
                 fontFamily={FONTS.figures.bold}
-                y={y(amount) - 6}
+                {...amountPlace}
                 fill={warning.text}
               >
                 {formatShortAmount(threshold.amount)}
@@ -114,15 +119,15 @@ export function ClimbChart({ source, figures }: ClimbChartProps): ReactElement {
             </>
           )}
           <Circle {...tip} r={4.5} fill={primary.solid} />
-          <Label {...LABEL} y={HEIGHT - 3} fill={muted}>
+          <Label {...LABEL} dy={HEIGHT - 3} fill={muted}>
             {formatDay(range.from)}
           </Label>
           {todayX > LABEL_ROOM && todayX < width - LABEL_ROOM && (
-            <Label {...LABEL} x={todayX} y={HEIGHT - 3} textAnchor="middle" fill={primary.text}>
+            <Label {...LABEL} dx={todayX} dy={HEIGHT - 3} textAnchor="middle" fill={primary.text}>
               Today
             </Label>
           )}
-          <Label {...LABEL} x={width} y={HEIGHT - 3} textAnchor="end" fill={muted}>
+          <Label {...LABEL} dx={width} dy={HEIGHT - 3} textAnchor="end" fill={muted}>
             {formatDay(lastDayOf(range))}
           </Label>
         </Svg>

@@ -1,4 +1,4 @@
-import { formatCents } from '@wagelight/core/money/format';
+import { formatCents, formatShortAmount } from '@wagelight/core/money/format';
 import { monthFigures, type MonthSource } from '@wagelight/core/month/figures';
 import { formatDuration, monthName, speakDuration } from '@wagelight/core/time/format';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
@@ -51,7 +51,14 @@ export function MonthTotals({ source, children }: MonthTotalsProps): ReactElemen
             No work is recorded in {monthName(source.month)}. Time on the clock adds up here.
           </Text>
         )}
-        {progress && <StandingLine progress={progress} />}
+        {source.threshold && progress && (
+          <Column>
+            <Text variant="small" ink="muted">
+              {source.threshold.label}: {formatShortAmount(source.threshold.amount)}
+            </Text>
+            <StandingLine progress={progress} />
+          </Column>
+        )}
       </Card>
       <StatTiles>
         <StatTile label="Take-home" icon={Wallet} value={formatCents(takeHome)} hint="estimate" />

@@ -49,8 +49,8 @@ function ThresholdForm({ month, setup }: { month: Month; setup: ThresholdSetup }
   return (
     <Page title={TITLE} showsMoney footer={<FormFooter form={form} />}>
       <Text ink="muted">
-        Pick a Social Security amount, or your own. Each month’s gross from all clients is held
-        against it.
+        Pick a Social Security amount, or your own. Wagelight compares it with each month’s gross
+        from all clients.
       </Text>
       <PresetChoices
         figures={history.figures}
@@ -110,8 +110,7 @@ function ThresholdForm({ month, setup }: { month: Month; setup: ThresholdSetup }
 
 export function ThresholdScreen({ route }: ScreenProps<'Threshold'>): ReactElement {
   const query = useRecordQuery(readThresholdSetup);
-  // The form takes its values once, so it must not start from an earlier visit's result.
-  return query.isSuccess && query.isFetchedAfterMount ? (
+  return query.isSuccess ? (
     <ThresholdForm month={route.params.month} setup={query.data} />
   ) : (
     <Page title={TITLE}>

@@ -41,15 +41,15 @@ function HoursLeft({ watch, client }: Watched): ReactElement {
   }));
   const isClose = left.reachesAt !== null || left.isOverIfStopped;
   return (
-    <Text
-      role="timer"
-      aria-label={spoken}
-      variant="small"
-      ink={isClose ? 'warning' : 'muted'}
-      weight={isClose ? 'bold' : 'regular'}
-    >
-      {shown}
-    </Text>
+    <Column accessible role="group" aria-label={spoken}>
+      <Text
+        variant="small"
+        ink={isClose ? 'warning' : 'muted'}
+        weight={isClose ? 'bold' : 'regular'}
+      >
+        {shown}
+      </Text>
+    </Column>
   );
 }
 

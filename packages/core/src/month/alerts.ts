@@ -43,7 +43,7 @@ export function thresholdAlerts(
     ? `${formatShortAmount(threshold.amount)} (${threshold.label})`
     : 'your monthly amount';
   // With an increment, a switch of task adds money at once, so it is a new start.
-  const earliest = (course.isRoundedUp ? course.start : unbrokenSince(running)) + HEAD_START;
+  const earliest = (course.incrementMinutes ? course.start : unbrokenSince(running)) + HEAD_START;
   const alerts: PlannedNotification[] = [];
 
   const nearAt = course.firstMeeting(nearMark(amount));

@@ -1,6 +1,6 @@
 import type { DecimalText } from '../money/money';
 import { HOUR, SECOND, type Instant, type Moment } from '../time/instant';
-import { startOfDay, todayAt } from '../time/zone';
+import { todayAt } from '../time/zone';
 import { rateOn, type Client } from '../work/client';
 import { breakStart } from '../work/sitting';
 import { sittingRate } from '../work/sittingRate';
@@ -15,11 +15,13 @@ export interface Outlook {
   start: Instant;
   reachesAt: Instant | null;
   overAt: Instant | null;
+  /** A minute, or before a sitting begins, the client's billing increment. */
+  stepSeconds: number;
 }
 
 export interface TimeLeft {
   hourly: DecimalText;
-  /** What can be worked without going over, rounded down to the minute. Null outlasts the month. */
+  /** What can be worked without going over, rounded down. Null outlasts the month. */
   seconds: number | null;
   /** Given while the clock runs and fewer than 12 hours are left. It may have come already. */
   reachesAt: Instant | null;
@@ -27,40 +29,32 @@ export interface TimeLeft {
   isOverIfStopped: boolean;
 }
 
-const ONE_GO = 12 * HOUR;
+const SOON = 12 * HOUR;
 
 /** It searches, so keep the result: it holds for as long as the client's clock runs. */
 export function outlookFor({ work, threshold }: Watch, client: Client, at: Moment): Outlook {
   const amount = centsOf(threshold);
   const sitting = work.running?.clientId === client.id ? work.running : null;
   const isWorking = sitting !== null && breakStart(sitting) === null;
-  let course = workingOn(work, client, at);
-  let overAt = course.firstMeeting(amount + 1);
-
-  // Rounding up at a midnight that no one will work through would make an idle figure wander.
-  if (!work.running && course.isRoundedUp && overAt !== null && overAt - at.now > ONE_GO) {
-    const toWholeHour = (startOfDay(todayAt(at), at.zone) - at.now) % HOUR;
-    course = workingOn(work, client, { ...at, now: at.now + toWholeHour });
-    overAt = course.firstMeeting(amount + 1);
-  }
-
+  const course = workingOn(work, client, at);
   return {
     hourly: sitting ? sittingRate(client, sitting) : rateOn(client, todayAt(at)),
     isWorking,
     start: course.start,
     reachesAt: isWorking ? course.firstMeeting(amount) : null,
-    overAt,
+    overAt: course.firstMeeting(amount + 1),
+    stepSeconds: 60 * (sitting ? 1 : (course.incrementMinutes ?? 1)),
   };
 }
 
 export function timeLeft(outlook: Outlook, now: Instant): TimeLeft {
-  const { hourly, isWorking, start, reachesAt, overAt } = outlook;
+  const { hourly, isWorking, start, reachesAt, overAt, stepSeconds } = outlook;
   const from = isWorking ? Math.max(now, start) : start;
   const lastSafeSecond = overAt === null ? null : Math.max(0, (overAt - from) / SECOND - 1);
   return {
     hourly,
-    seconds: lastSafeSecond === null ? null : lastSafeSecond - (lastSafeSecond % 60),
-    reachesAt: reachesAt !== null && reachesAt - from < ONE_GO ? reachesAt : null,
+    seconds: lastSafeSecond === null ? null : lastSafeSecond - (lastSafeSecond % stepSeconds),
+    reachesAt: reachesAt !== null && reachesAt - from < SOON ? reachesAt : null,
     isOverIfStopped: overAt !== null && overAt <= from,
   };
 }

@@ -53,7 +53,7 @@ export function timeLeftWords(
   if (isOverIfStopped) return 'Stopping now goes over, once your time is rounded up.';
   if (seconds === null) return 'At this rate, the month ends before you could go over.';
 
-  const left = `${seconds === 0 ? 'Under a minute' : duration(seconds)} left`;
+  const left = `${seconds === 0 ? 'No time' : duration(seconds)} left`;
   if (reachesAt === null) return `${left} at ${formatShortAmount(hourly)} an hour`;
   if (reachesAt <= at.now) return `${left}. Stopping now reaches it, once your time is rounded up.`;
   const { lead, when } = stampWords('Working on reaches it', reachesAt, at.zone, at);

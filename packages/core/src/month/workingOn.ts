@@ -12,7 +12,7 @@ import type { Stint } from '../work/slices';
 export interface Course {
   /** When the task under way began, or would begin. */
   start: Instant;
-  isRoundedUp: boolean;
+  incrementMinutes: number | null;
   /** The first instant from `start` on at which a stop leaves this much, if any in the month. */
   firstMeeting(gross: Cents): Instant | null;
 }
@@ -44,7 +44,7 @@ export function workingOn(work: Work<Stint>, client: Client, at: Moment): Course
 
   return {
     start,
-    isRoundedUp: Boolean(inForce(client.payRules, day)?.incrementMinutes),
+    incrementMinutes: inForce(client.payRules, day)?.incrementMinutes ?? null,
     firstMeeting(gross) {
       if (grossAt(start) >= gross) return start;
       if (grossAt(monthEnd) < gross) return null;

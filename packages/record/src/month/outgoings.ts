@@ -34,7 +34,7 @@ function latestOf(kind: OutgoingKind): (db: Db, params: { month: Month }) => Pro
     db
       .selectFrom(table)
       // Beside max(), SQLite takes the other columns from the row that holds it.
-      .select(({ fn, ref }) => ['id', 'label', ref(column).as('value'), fn.max('from').as('from')])
+      .select(row => ['id', 'label', row.ref(column).as('value'), row.fn.max('from').as('from')])
       .where('from', '<=', slot.month)
       .groupBy('id')
       .orderBy('id'),
