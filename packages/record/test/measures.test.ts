@@ -1,6 +1,6 @@
 import { missedDay, reminderWording } from '@wagelight/core/measures/measure';
 import { markDone, undoCompletion } from '../src/measures/completions';
-import { noticeRuleDone } from '../src/measures/noticeRuleDone';
+import { forgetRuleDone, noticeRuleDone } from '../src/measures/noticeRuleDone';
 import { readMeasures } from '../src/measures/readMeasures';
 import { readRuleDetails } from '../src/measures/readRuleDetails';
 import { setSchedule, startOver, switchReminder } from '../src/measures/reminders';
@@ -151,6 +151,14 @@ describe('sightings', () => {
     const t = await learner();
     for (const day of ['2026-11-02', '2026-12-02', '2027-01-02']) await t.see(day);
     expect(await t.measure()).toMatchObject({ level: 0, lastDoneOn: '2027-01-02' });
+  });
+
+  test('one that is taken back leaves the taps of its day', async () => {
+    const t = await learner();
+    await t.see('2027-01-12');
+    await t.tap();
+    await t.run(forgetRuleDone, { ruleId, day: '2027-01-12' });
+    expect([await t.level(), await t.level('report-work')]).toEqual([1, 0]);
   });
 
   test('a wage report also counts for the SSDI reporting rule, and no other', async () => {

@@ -6,7 +6,7 @@ import { addDays, dayField, type Day } from '@wagelight/core/time/calendar';
 import { SECOND, type Moment } from '@wagelight/core/time/instant';
 import { startOfDay, todayAt } from '@wagelight/core/time/zone';
 import type { Tx } from '../sql/database';
-import { addCompletion } from './completions';
+import { addCompletion, undoCompletion } from './completions';
 
 interface Sighting {
   ruleId: string;
@@ -35,4 +35,16 @@ export async function noticeRuleDone(tx: Tx, sighting: Sighting, moment: Moment)
     const isSetAside = day < (own?.countsFrom ?? day);
     await addCompletion(tx, { id: newId(), ruleId, how: 'seen', day, at, zone, isSetAside });
   }
+}
+
+/** Takes a sighting back, as when the only report of that day is deleted or given another date. */
+export async function forgetRuleDone(tx: Tx, { ruleId, day }: Sighting): Promise<void> {
+  const sightings = await tx
+    .selectFrom('completions')
+    .select('id')
+    .where('ruleId', 'in', idsSeenWith(ruleId))
+    .where('day', '=', day)
+    .where('how', '=', 'seen')
+    .execute();
+  for (const { id } of sightings) await undoCompletion(tx, id);
 }
