@@ -1,0 +1,72 @@
+import { thresholdIn, type ThresholdHistory } from '@wagelight/core/month/threshold';
+import { monthOf, monthRange, type Month } from '@wagelight/core/time/calendar';
+import type { LedgerSource } from '@wagelight/core/trial/ledger';
+import type { TrialSource } from '@wagelight/core/trial/month';
+import type { Ruling } from '@wagelight/core/trial/ruling';
+import type { Client } from '@wagelight/core/work/client';
+import { readThresholdHistory } from '../month/readThreshold';
+import { readThresholdSetup } from '../month/readThresholdSetup';
+import type { Db } from '../sql/database';
+import { prepared } from '../sql/prepared';
+import { readClients } from '../work/readClients';
+import { readLedger, readRulings, readTrialSource } from './readLedger';
+
+interface Counted {
+  history: ThresholdHistory;
+  /** Null until the user gives a first month. */
+  ledger: LedgerSource | null;
+}
+
+export interface Trial extends Counted {
+  clients: Client[];
+  /** The first month with any work or pay, or else this one. */
+  firstRecorded: Month;
+}
+
+export interface TrialGlance extends Counted {
+  month: Month;
+  source: TrialSource;
+}
+
+export interface MonthToRule {
+  month: Month;
+  source: TrialSource;
+  ruling: Ruling | null;
+}
+
+const selectFirstPeriod = prepared(db =>
+  db.selectFrom('paychecks').select('periodStart').orderBy('periodEnd').limit(1),
+);
+
+export async function readTrial(db: Db, thisMonth: Month): Promise<Trial> {
+  const { history, firstMonthWorked } = await readThresholdSetup(db);
+  const [paycheck] = await selectFirstPeriod(db, {});
+  const firstWorked = firstMonthWorked ?? thisMonth;
+  const firstPaid = paycheck ? monthOf(paycheck.periodStart) : thisMonth;
+  return {
+    history,
+    ledger: await readLedger(db, thisMonth),
+    clients: await readClients(db),
+    firstRecorded: firstPaid < firstWorked ? firstPaid : firstWorked,
+  };
+}
+
+/** For the Month tab. Null for someone with no Social Security preset, who keeps no count. */
+export async function readTrialGlance(
+  db: Db,
+  month: Month,
+  thisMonth: Month,
+): Promise<TrialGlance | null> {
+  const history = await readThresholdHistory(db);
+  const ledger = await readLedger(db, thisMonth);
+  if (!ledger && ![month, thisMonth].some(each => thresholdIn(history, each)?.preset)) return null;
+  return { history, ledger, month, source: await readTrialSource(db, monthRange(month)) };
+}
+
+export async function readMonthToRule(db: Db, month: Month): Promise<MonthToRule> {
+  return {
+    month,
+    source: await readTrialSource(db, monthRange(month)),
+    ruling: (await readRulings(db)).find(ruling => ruling.month === month) ?? null,
+  };
+}
