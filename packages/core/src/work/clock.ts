@@ -78,7 +78,7 @@ export function stopNow(sitting: Sitting, now: Instant): Sitting {
   return stopped(sitting, closedAt(sitting, now), () => now);
 }
 
-function shifted(sitting: Sitting, by: number): Sitting {
+export function shifted(sitting: Sitting, by: number): Sitting {
   const shift = <Timed extends Span>(span: Timed): Timed => ({
     ...span,
     start: span.start + by,
@@ -109,7 +109,6 @@ export function stopAt(
   const segments = sitting.segments
     .filter(segment => segment.start < end)
     .map(segment => ({ ...segment, end: Math.min(segment.end ?? end, end) }));
-  return stopped({ ...sitting, byHand: true }, segments, noteStart =>
-    noteStart <= end ? end : now,
-  );
+  const byHand = running.byHand || start !== running.start || end !== (breakStart(running) ?? now);
+  return stopped({ ...sitting, byHand }, segments, noteStart => (noteStart <= end ? end : now));
 }

@@ -10,7 +10,8 @@ import {
   type ChosenTimes,
 } from '@wagelight/core/work/clock';
 import { lastSegment, type Sitting } from '@wagelight/core/work/sitting';
-import type { Tx } from '../sql/database';
+import type { Db, Tx } from '../sql/database';
+import { clearOfSeconds } from './clash';
 import { readRunningSitting } from './readSitting';
 import { addTask } from './tasks';
 import { deleteSitting, writeSitting } from './writeSitting';
@@ -55,15 +56,25 @@ export async function setOnBreak(tx: Tx, onBreak: boolean, at: Occasion): Promis
   );
 }
 
+/** The running sitting as a stop would leave it. */
+export async function readAsStopped(
+  db: Db,
+  chosen: ChosenTimes | null,
+  { now }: Occasion,
+): Promise<Sitting | null> {
+  const running = await readRunningSitting(db);
+  if (!running) return null;
+  return chosen ? clearOfSeconds(db, stopAt(running, chosen, now)) : stopNow(running, now);
+}
+
 /** Stops now, or at chosen times. Gives the stopped sitting, or null if it held nothing to keep. */
 export async function stopClock(
   tx: Tx,
   chosen: ChosenTimes | null,
   at: Occasion,
 ): Promise<Sitting | null> {
-  const running = await readRunningSitting(tx);
-  if (!running) return null;
-  const stopped = chosen ? stopAt(running, chosen, at.now) : stopNow(running, at.now);
+  const stopped = await readAsStopped(tx, chosen, at);
+  if (!stopped) return null;
   if (stopped.start === stopped.end && stopped.notes.length === 0) {
     await deleteSitting(tx, stopped.id);
     return null;

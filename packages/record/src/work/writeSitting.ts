@@ -1,29 +1,16 @@
 import type { Id } from '@wagelight/core/id';
 import { Refusal } from '@wagelight/core/refusal';
 import type { Occasion } from '@wagelight/core/time/entered';
-import { formatDayAndTime, formatTime } from '@wagelight/core/time/format';
-import type { Instant } from '@wagelight/core/time/instant';
-import { dayOf, offsetMinutes, usableZone } from '@wagelight/core/time/zone';
+import { dayOf, offsetMinutes } from '@wagelight/core/time/zone';
 import { isWellFormed, type Note, type Sitting } from '@wagelight/core/work/sitting';
 import { closedSlices } from '@wagelight/core/work/slices';
 import { toBit } from '../sql/bit';
 import type { Tx } from '../sql/database';
 import { insertRows } from '../sql/insertRows';
 import { prepared, type Slots } from '../sql/prepared';
+import { refuseClash } from './clash';
 import type { WorkTables } from './tables';
 
-// Sittings never overlap, so only the last one to start before an instant can reach past it.
-const selectLastBefore = prepared((db, slot: Slots<{ id: Id; before: Instant }>) =>
-  db
-    .selectFrom('sittings')
-    .innerJoin('clients', 'clients.id', 'sittings.clientId')
-    .select(['name', 'start', 'end', 'zone', 'offsetMinutes'])
-    .where('start', '<', slot.before)
-    .where('sittings.id', '!=', slot.id)
-    .whereRef('end', 'is not', 'start')
-    .orderBy('start', 'desc')
-    .limit(1),
-);
 // The stored zone stays, since this phone may know it only by its offset.
 const upsertSitting = prepared((db, slot: Slots<WorkTables['sittings']>) => {
   const { id, zone, clientId, start, end, ownRate, byHand } = slot;
@@ -39,25 +26,6 @@ const deleteSegments = prepared((db, slot: Slots<{ id: Id }>) =>
 const deleteSlices = prepared((db, slot: Slots<{ id: Id }>) =>
   db.deleteFrom('slices').where('sittingId', '=', slot.id),
 );
-
-async function refuseClash(
-  tx: Tx,
-  { id, start, end }: Sitting,
-  { hourStyle }: Occasion,
-): Promise<void> {
-  const [other] = await selectLastBefore(tx, { id, before: end ?? Number.MAX_SAFE_INTEGER });
-  if (!other || (other.end !== null && other.end <= start)) return;
-
-  const zone = usableZone(other.zone, other.offsetMinutes);
-  const from = formatDayAndTime(other.start, zone, hourStyle);
-  if (other.end === null)
-    throw new Refusal(`That overlaps the sitting for ${other.name}, running since ${from}.`);
-  const formatEnd =
-    dayOf(other.start, zone) === dayOf(other.end, zone) ? formatTime : formatDayAndTime;
-  throw new Refusal(
-    `That overlaps the sitting for ${other.name} on ${from} – ${formatEnd(other.end, zone, hourStyle)}.`,
-  );
-}
 
 function startOffset(sitting: Sitting): number {
   return Math.round(offsetMinutes(sitting.start, sitting.zone));

@@ -1,0 +1,67 @@
+import type { Day } from '../time/calendar';
+import { HOUR, MINUTE, spanSeconds, type Instant, type Moment, type Span } from '../time/instant';
+import { instantAt, startOfDay } from '../time/zone';
+import { isClockSetBack } from '../work/clock';
+import { breakStart, type Sitting } from '../work/sitting';
+import type { TimesPlan } from './picked';
+import { wholeMinute } from './stamps';
+import { isOverlong } from './stillWorking';
+
+const USUAL_SHIFT = 8 * HOUR;
+const USUAL_BREAK = 30 * MINUTE;
+
+function closed({ start, end }: Span, now: Instant): TimesPlan['shown'] {
+  return { start, end: end ?? Math.max(start, now) };
+}
+
+/** Nine to five, or the last hour while that is not over yet. */
+export function planNewTime(day: Day, { now, zone }: Moment): TimesPlan {
+  const start = instantAt({ day, hour: 9, minute: 0 }, zone);
+  if (start + USUAL_SHIFT <= now) return { zone, shown: { start, end: start + USUAL_SHIFT } };
+  const end = wholeMinute(now);
+  return { zone, shown: { start: Math.max(startOfDay(day, zone), end - HOUR), end } };
+}
+
+export function planSitting(sitting: Sitting, now: Instant): TimesPlan {
+  const { zone, start, end } = sitting;
+  if (end === null)
+    return { zone, shown: { start, end: start }, isStartOnly: true, startNear: start };
+  return { zone, shown: closed(sitting, now) };
+}
+
+/** For a task, break or note. */
+export function planSpan({ zone }: Sitting, span: Span, now: Instant): TimesPlan {
+  const shown = closed(span, now);
+  return {
+    zone,
+    shown,
+    isStartOnly: span.end === null,
+    startNear: wholeMinute((shown.start + shown.end) / 2),
+  };
+}
+
+/** For a new break or a split, which is offered in the middle of `span`. */
+export function planMiddle({ zone }: Sitting, span: Span, now: Instant): TimesPlan {
+  const whole = closed(span, now);
+  const start = wholeMinute((whole.start + whole.end) / 2);
+  const end = Math.min(start + USUAL_BREAK, wholeMinute((start + whole.end) / 2));
+  return { zone, shown: { start, end }, startNear: start };
+}
+
+function longestSegment({ segments }: Sitting, now: Instant): Span {
+  return segments.reduce((a, b) => (spanSeconds(b, now) > spanSeconds(a, now) ? b : a));
+}
+
+export function planNewBreak(sitting: Sitting, now: Instant): TimesPlan {
+  return planMiddle(sitting, longestSegment(sitting, now), now);
+}
+
+/** A forgotten clock was most likely left during its longest stretch, after a usual shift. */
+export function planStop(sitting: Sitting, now: Instant): TimesPlan {
+  const { zone, start } = sitting;
+  const shown = { start, end: breakStart(sitting) ?? now };
+  if (isClockSetBack(sitting, now) || !isOverlong(sitting, now)) return { zone, shown };
+  const longest = longestSegment(sitting, now);
+  const likely = wholeMinute(Math.max(start + USUAL_SHIFT, longest.start + HOUR));
+  return { zone, shown: { start, end: Math.min(likely, shown.end) }, endAfter: longest.start };
+}
