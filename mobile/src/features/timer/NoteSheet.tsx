@@ -7,12 +7,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useClose } from '../../navigation/useAppNavigation';
 import { useLiveWords } from '../../store/useLive';
 import { Button } from '../../ui/Button';
-import { RowCard } from '../../ui/Card';
 import { TextBox } from '../../ui/form/TextBox';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Row } from '../../ui/layout';
-import { SwitchRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { PrivateSwitch } from '../sitting/PrivateSwitch';
 
 export function NoteSheet({ route }: ScreenProps<'Note'>): ReactElement {
   const close = useClose();
@@ -54,14 +53,7 @@ export function NoteSheet({ route }: ScreenProps<'Note'>): ReactElement {
         value={note.text}
         onChangeText={text => change({ text })}
       />
-      <RowCard>
-        <SwitchRow
-          title="Private"
-          hint="Keep it off timesheets and reports"
-          isOn={note.isPrivate}
-          onChange={isPrivate => change({ isPrivate })}
-        />
-      </RowCard>
+      <PrivateSwitch isOn={note.isPrivate} onChange={isPrivate => change({ isPrivate })} />
     </Sheet>
   );
 }

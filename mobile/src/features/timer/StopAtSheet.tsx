@@ -1,48 +1,34 @@
-import { enteredInstant } from '@wagelight/core/time/entered';
-import type { Instant } from '@wagelight/core/time/instant';
+import { planStop } from '@wagelight/core/editing/plans';
 import { formatStamp } from '@wagelight/core/time/relative';
-import { wallTimeOf, type WallTime } from '@wagelight/core/time/zone';
 import { isClockSetBack } from '@wagelight/core/work/clock';
-import { breakStart } from '@wagelight/core/work/sitting';
 import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLiveClock } from '../../store/liveClock';
 import { useHourStyle } from '../../store/preferences';
-import { FormBox } from '../../ui/form/fields';
 import { FormSheet } from '../../ui/form/FormSheet';
-import { useSaveForm } from '../../ui/form/useSaveForm';
-import { WallTimeBox } from '../../ui/form/WhenBoxes';
 import { Notice } from '../../ui/Notice';
-import { useStop } from './useStop';
-
-const schema = z.object({ start: z.custom<WallTime>(), end: z.custom<WallTime>() });
+import { EarlierButtons } from '../sitting/sheets/EarlierButtons';
+import { Outcome } from '../sitting/sheets/Outcome';
+import { TimeField } from '../sitting/sheets/TimeField';
+import { useTimesForm } from '../sitting/sheets/useTimesForm';
 
 export function StopAtSheet({ route }: ScreenProps<'StopAt'>): ReactElement {
   const { sitting } = route.params;
-  const { zone } = sitting;
-  const stop = useStop();
   const hourStyle = useHourStyle();
   const [opened] = useState(useLiveClock.getState);
   const isSetBack = isClockSetBack(sitting, opened.now);
-  const shown = { start: sitting.start, end: breakStart(sitting) ?? opened.now };
-  const started = formatStamp(sitting.start, zone, { ...opened, hourStyle });
-
-  const form = useSaveForm({
-    schema,
-    initial: { start: wallTimeOf(shown.start, zone), end: wallTimeOf(shown.end, zone) },
-    save(times) {
-      const instant = (field: 'start' | 'end'): Instant =>
-        enteredInstant(times[field], { zone, hourStyle, previous: shown[field], field });
-      return stop({ start: instant('start'), end: instant('end') });
-    },
+  const started = formatStamp(sitting.start, sitting.zone, { ...opened, hourStyle });
+  const editor = useTimesForm({
+    plan: ({ now }) => planStop(sitting, now),
+    propose: chosen => ({ kind: 'stop', chosen }),
   });
 
   return (
     <FormSheet
       title={isSetBack ? 'What were the real times?' : 'When did you stop?'}
-      form={form}
+      form={editor.form}
       saveLabel="Stop the clock"
+      showsMoney
     >
       {isSetBack && (
         <>
@@ -50,16 +36,18 @@ export function StopAtSheet({ route }: ScreenProps<'StopAt'>): ReactElement {
             tone="warning"
             message={`Your phone’s clock has been set back since this sitting began at ${started}, so its length is not known.`}
           />
-          <FormBox form={form} name="start" box={WallTimeBox} label="Start" />
+          <TimeField {...editor} edge="start" />
         </>
       )}
-      <FormBox
-        form={form}
-        name="end"
-        box={WallTimeBox}
-        label="End"
+      <TimeField
+        {...editor}
+        edge="end"
         hint={isSetBack ? undefined : `You started at ${started}.`}
       />
+      {editor.plan.shown.end === opened.now && !isSetBack && (
+        <EarlierButtons {...editor} edge="end" />
+      )}
+      <Outcome {...editor} />
     </FormSheet>
   );
 }
