@@ -3,6 +3,7 @@ import { Refusal } from '@wagelight/core/refusal';
 import { openRecord, type OpenRecord } from '@wagelight/record/open';
 import { useEffect, useState, type ReactNode } from 'react';
 import { RecordContext } from '../data/recordContext';
+import { clearKeychain } from '../services/clearKeychain';
 import { useServices } from '../services/context';
 import type { Services } from '../services/services';
 import { loadFlags } from '../store/flags';
@@ -20,6 +21,8 @@ async function launch(services: Services): Promise<Launch> {
   try {
     await loadFlags(services.flags);
     const record = await openRecord(await services.openDatabase());
+    // Keychain items outlive an uninstall. A Keychain that fails must not keep the record shut.
+    if (record.isNew) await Promise.allSettled([clearKeychain(services.keychain)]);
     resetLiveClock(services.device);
     return { record };
   } catch (error) {

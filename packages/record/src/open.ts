@@ -1,13 +1,16 @@
 import { Refusal } from '@wagelight/core/refusal';
 import type { Occasion } from '@wagelight/core/time/entered';
-import { Kysely, sql } from 'kysely';
+import { Kysely } from 'kysely';
 import { MIGRATIONS } from './migrations/all';
+import { applyMigrations, readVersion } from './migrations/apply';
 import type { Command, Db, Query, Tables } from './sql/database';
 import { dialectOver } from './sql/dialect';
 import type { SqlDriver } from './sql/driver';
 
 /** The user's record. Commands and queries take turns, so neither sees the other half done. */
 export interface OpenRecord {
+  /** This opening made the file, as on the first launch after an install. */
+  isNew: boolean;
   /** Runs the command as one transaction. */
   run<Input, Output>(command: Command<Input, Output>, input: Input, at: Occasion): Promise<Output>;
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result>;
@@ -25,42 +28,24 @@ const CONNECTION_SETTINGS = [
   'PRAGMA synchronous = EXTRA',
 ];
 
-/** "WAGE" in ASCII. In the file's header, it tells a record from any other SQLite database. */
-const APPLICATION_ID = 0x57414745;
-
-/** How many migrations the file has had. */
-async function readVersion(db: Db): Promise<number> {
-  const { rows } = await sql<{ owner: number; version: number; objects: number }>`
-    SELECT application_id AS owner, user_version AS version,
-      (SELECT count(*) FROM sqlite_schema) AS objects
-    FROM pragma_application_id, pragma_user_version`.execute(db);
-  const [file] = rows;
-  if (file?.owner === APPLICATION_ID && file.version > 0) return file.version;
-  if (file?.owner === 0 && file.version === 0 && file.objects === 0) return 0;
-  throw new Refusal('This file is not a Wagelight record.');
-}
-
-async function migrate(db: Db): Promise<void> {
-  const version = await readVersion(db);
+async function migrate(db: Db, version: number): Promise<void> {
   if (version === MIGRATIONS.length) return;
   if (version > MIGRATIONS.length) {
     throw new Refusal(
       'This record was saved by a newer version of Wagelight. Update the app to open it.',
     );
   }
-  await db.transaction().execute(async tx => {
-    for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(tx);
-    await sql`PRAGMA application_id = ${sql.lit(APPLICATION_ID)}`.execute(tx);
-    await sql`PRAGMA user_version = ${sql.lit(MIGRATIONS.length)}`.execute(tx);
-  });
+  await db.transaction().execute(tx => applyMigrations(tx, version));
 }
 
 /** Opens the record and brings its tables up to date. One that will not open is left as it is. */
 export async function openRecord(driver: SqlDriver): Promise<OpenRecord> {
   const db = new Kysely<Tables>({ dialect: dialectOver(driver) });
+  let version: number;
   try {
     for (const setting of CONNECTION_SETTINGS) await driver.execute(setting, []);
-    await migrate(db);
+    version = await readVersion(db);
+    await migrate(db, version);
   } catch (error) {
     await driver.close();
     throw error;
@@ -68,6 +53,7 @@ export async function openRecord(driver: SqlDriver): Promise<OpenRecord> {
 
   const listeners = new Set<() => void>();
   return {
+    isNew: version === 0,
     async run(command, input, at) {
       const output = await db.transaction().execute(tx => command(tx, input, at));
       // The command is saved by now, and a listener's fault must not make it look failed.
