@@ -1,8 +1,13 @@
+import { buildWageReport } from '@wagelight/core/paychecks/wageReport';
 import { Refusal } from '@wagelight/core/refusal';
 import { ALL_TIME } from '@wagelight/core/time/calendar';
 import fc from 'fast-check';
+import { readFasting } from '../src/fasting/readFasting';
 import { readMeasures } from '../src/measures/readMeasures';
-import { readPaidTotals } from '../src/paychecks/readPaidTotals';
+import { readMonth } from '../src/month/readMonth';
+import { readMonthPay } from '../src/paychecks/readMonthPay';
+import { readPaycheckList } from '../src/paychecks/readPaycheckList';
+import { readWageSource } from '../src/paychecks/readWageSource';
 import { readSchedule } from '../src/schedule/readSchedule';
 import { readToday } from '../src/today/readToday';
 import { readClients } from '../src/work/readClients';
@@ -137,9 +142,14 @@ function damage([kind, a, b, c, d]) {
 
 async function expectUsable() {
   const { phone, read } = app;
+  const january = { firstMonth: '2027-01', lastMonth: '2027-01', clientId: null };
   const shown = [
     await read(readToday, '2027-01-19'),
-    await read(readPaidTotals, '2027-01'),
+    await read(readMonth, '2027-01'),
+    await read(readMonthPay, '2027-01', '2027-01-19'),
+    await read(readPaycheckList, 12, '2027-01-19'),
+    buildWageReport(await read(readWageSource, january), phone.now),
+    await read(readFasting),
     await read(readMeasures),
     await read(readSchedule, { ...phone, withDetails: true }),
   ];
@@ -169,4 +179,4 @@ test('1,000 damaged snapshots are each refused untouched, or give a usable recor
   }
   expect(refused).toBeGreaterThan(600);
   expect(refused).toBeLessThan(950);
-});
+}, 600_000);

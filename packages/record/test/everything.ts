@@ -1,7 +1,7 @@
 const at = time => `2027-01-${time.replace(' ', 'T')}:00Z`;
 const segment = (task, start, end) => ({ task, start: at(start), end: end && at(end) });
 
-/** A small scenario that puts a row in every table. */
+/** A small scenario that uses every part of the record. */
 export const EVERYTHING = {
   zone: 'America/New_York',
   now: at('19 20:00'),
@@ -53,4 +53,29 @@ export const EVERYTHING = {
       periodEnd: '2027-01-02',
     },
   ],
+  reports: [
+    { firstMonth: '2027-01', reportedOn: '2027-01-19', method: 'mail', recipient: 'Local office' },
+  ],
+  threshold: { monthlyAmount: '1210', alertAt80: true },
+  deductions: [{ label: 'Payroll tax', percent: '7.65' }],
+  costs: [{ label: 'Rent', amount: '300' }],
+  rules: [
+    {
+      id: 'report-work',
+      words: 'I report my pay.',
+      remindSince: at('01 12:00'),
+      done: [at('03 12:00')],
+    },
+    {
+      id: 'estimated-tax',
+      schedule: { repeat: 'dates', dates: ['04-15'], hour: 9, minute: 0 },
+      remindSince: at('01 12:00'),
+    },
+  ],
+  fasts: [
+    { goalHours: 16, start: at('10 01:00'), end: at('10 15:00') },
+    { goalHours: 18, start: at('19 04:00') },
+  ],
+  fastAlert: true,
+  journal: [{ text: 'Slept badly', mood: 2, at: at('10 12:00') }],
 };

@@ -6,6 +6,7 @@ import { listCopies, readCopy, suggestedCopy } from '../src/snapshot/listCopies'
 import { readClientHoldings } from '../src/snapshot/readClientHoldings';
 import { restoreSnapshot } from '../src/snapshot/restore';
 import { pruneSafetyCopies, withSafetyCopy } from '../src/snapshot/safetyCopies';
+import { writeCopy } from '../src/snapshot/writeCopy';
 import { deleteClient } from '../src/work/clients';
 import { addSittings, jsonOf, memoryFolder, restore } from './testCopies';
 import { local, testRecord } from './testRecord';
@@ -91,4 +92,9 @@ test('the list names each file’s trouble, and waits for a later copy that is d
     'ready',
   ]);
   expect(suggestedCopy(copies)).toBe(copies[3]);
+});
+
+test('a file too large to restore does not count as saved', async () => {
+  await expect(writeCopy(iCloud, 'a.json', ' '.repeat(100_000_001))).rejects.toThrow('too large');
+  expect(await iCloud.list()).toEqual([]);
 });

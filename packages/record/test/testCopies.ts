@@ -1,4 +1,6 @@
 import { loadScenario } from '../../../dev/scenario/load';
+import { saveDraft } from '../src/fasting/journal';
+import { setPresetAmount } from '../src/month/writeThreshold';
 import { parseCopy, readSnapshot } from '../src/snapshot/format';
 import { restoreSnapshot } from '../src/snapshot/restore';
 import { EVERYTHING } from './everything';
@@ -12,6 +14,8 @@ export const restore = async (app, json) => app.run(restoreSnapshot, { snapshot:
 export async function fullRecord(options = {}) {
   const app = await testRecord(options);
   Object.assign(app.phone, await loadScenario(app.record, EVERYTHING));
+  await app.run(saveDraft, { text: 'Half a thought', mood: null });
+  await app.run(setPresetAmount, { preset: 'sga', year: 2040, amount: '2500' });
   return app;
 }
 

@@ -1,6 +1,11 @@
+import { monthOf } from '@wagelight/core/time/calendar';
+import { todayAt } from '@wagelight/core/time/zone';
 import type { StoreApi } from 'zustand';
+import { useLiveClock } from '../../store/liveClock';
 import { useTimerChoice } from '../../store/timerChoice';
 import { useToast } from '../../store/toasts';
+import { useGoalChoice } from '../fast/clock/goalChoice';
+import { showMonth } from '../month/monthOnView';
 import { useTimesheetChoice } from '../timesheet/choice';
 
 function reset<State>(store: StoreApi<State>): void {
@@ -12,4 +17,6 @@ export function forgetOldRecord(): void {
   reset(useToast);
   reset(useTimerChoice);
   reset(useTimesheetChoice);
+  reset(useGoalChoice);
+  showMonth(monthOf(todayAt(useLiveClock.getState())));
 }

@@ -16,6 +16,9 @@ import { forgetOldRecord } from './forgetOldRecord';
 
 type ICloudFate = 'keep' | 'delete' | 'none' | 'unreachable';
 
+/** The second question opens under the finger, where a double tap would answer it. */
+const PAUSE_BETWEEN_QUESTIONS = 700;
+
 const OUTCOMES: Record<ICloudFate, string> = {
   keep: 'Everything on this phone was deleted. Your iCloud copies were kept.',
   delete: 'Everything was deleted, on this phone and in iCloud Drive.',
@@ -33,6 +36,7 @@ async function askAboutICloud(iCloud: SnapshotFolder): Promise<ICloudFate | null
   const copies = (await iCloud.list().catch(() => null))?.filter(isCopyName);
   if (!copies) return 'unreachable';
   if (copies.length === 0) return 'none';
+  await new Promise<void>(resolve => setTimeout(resolve, PAUSE_BETWEEN_QUESTIONS));
   return ask<ICloudFate>({
     title: 'Delete your iCloud copies too?',
     message: `Your iCloud Drive holds ${count(copies.length, 'copy', 'copies')}, counting any from other phones. Without one, your record cannot be brought back.`,

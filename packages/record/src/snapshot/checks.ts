@@ -4,20 +4,22 @@ import { kindOf, VALUE_RULES } from './columnRules';
 import { damaged } from './refusals';
 import { readCopiedTables } from './schema';
 
+const overlapsIn = (table: string): RawBuilder<unknown> => sql`
+  SELECT 1 FROM (
+    SELECT "end", lead(start) OVER (ORDER BY start) AS nextStart
+    FROM ${sql.id(table)} WHERE "end" IS NOT start
+  ) WHERE nextStart < ifnull("end", nextStart + 1)`;
+
 /** What the commands hold true and the tables' own constraints cannot. Each finds a breach. */
 const BREACHES: Record<string, RawBuilder<unknown>> = {
   'an entry belongs to something that is not in it': sql`SELECT 1 FROM pragma_foreign_key_check`,
   'a client has no rate': sql`
     SELECT 1 FROM clients WHERE id NOT IN (SELECT clientId FROM rates)`,
-  'a sitting has another client’s task': sql`
-    SELECT 1 FROM segments
-    JOIN sittings ON sittings.id = sittingId JOIN tasks ON tasks.id = taskId
-    WHERE tasks.clientId != sittings.clientId`,
-  'two sittings overlap': sql`
-    SELECT 1 FROM (
-      SELECT "end", lead(start) OVER (ORDER BY start) AS nextStart
-      FROM sittings WHERE "end" IS NOT start
-    ) WHERE nextStart < ifnull("end", nextStart + 1)`,
+  'two sittings overlap': overlapsIn('sittings'),
+  'two fasts overlap': overlapsIn('fasts'),
+  'a reminder has no dates': sql`
+    SELECT 1 FROM reminders
+    WHERE repeat = 'dates' AND id NOT IN (SELECT reminderId FROM reminderDates)`,
   // Loose, because two phones may disagree about a zone's rules.
   'a note is under the wrong day': sql`
     SELECT 1 FROM notes WHERE abs(julianday(day) - julianday(date(start / 1000, 'unixepoch'))) > 1`,

@@ -32,14 +32,15 @@ type Kind = keyof typeof VALUE_RULES | 'other';
 
 /** Every column but the ids, as `column` or `table.column`. A test fails while one is missing. */
 const COLUMNS: Record<Kind, string> = {
-  decimal: 'amount gross hourly multiplier net ownRate percent',
+  decimal: 'amount byPeriod gross hourly multiplier net ownRate paid percent worked',
   instant: 'at createdAt end start',
-  day: 'countsFrom day payDate periodEnd periodStart payRules.from rates.from',
-  month: 'deductions.from monthlyCosts.from thresholds.from',
-  other: `alertAt80 alertAtGoal archived byHand dailySeconds dayOfMonth goalHours hour how
-    incrementMinutes isOn isPrivate isSetAside keyword kind knownSentence label meaning
-    minute monthAndDay mood name offsetMinutes preset repeat text verdict weekStartsOn
-    weekday weeklySeconds words workerName year zone`,
+  day: 'countsFrom day payDate periodEnd periodStart reportedOn payRules.from rates.from',
+  month: 'firstMonth lastMonth month deductions.from monthlyCosts.from thresholds.from',
+  other: `alertAt80 alertAtGoal archived byHand clientName copy counts dailySeconds dayOfMonth
+    goalHours hour how incrementMinutes isOn isPrivate isSetAside keyword kind knownSentence
+    label lines meaning method minute monthAndDay mood name note offsetMinutes preset
+    receipt recipient repeat text verdict weekStartsOn weekday weeklySeconds words
+    workerName year zone`,
 };
 
 const KINDS = new Map(

@@ -5,6 +5,7 @@ import type { Instant, Zone } from '@wagelight/core/time/instant';
 import type { Snapshot } from './format';
 import { SNAPSHOT_LIMIT } from './refusals';
 import type { SnapshotStore, UploadStatus } from './store';
+import { writeCopy } from './writeCopy';
 
 /** A value that outlives the app being killed. */
 export interface Remembered<Value> {
@@ -40,7 +41,7 @@ export async function addCopy(
   const name = newCopyName(now, rowCount);
   await written.set([...earlier, name]);
   try {
-    await store.write(name, snapshot.json);
+    await writeCopy(store, name, snapshot.json);
   } catch (error) {
     await written.set(earlier);
     throw error;

@@ -6,6 +6,7 @@ import type { Instant } from '@wagelight/core/time/instant';
 import type { Command } from '../sql/database';
 import { readSnapshot, type Snapshot } from './format';
 import type { SnapshotFolder } from './store';
+import { writeCopy } from './writeCopy';
 
 /**
  * The command, made to save the record as it stood, which it also returns. The file is written
@@ -22,7 +23,7 @@ export function withSafetyCopy<Input>(
     await command(tx, input, at);
     if (totalRows(before.counts) === 0) return before;
     try {
-      await folder.write(newSafetyName(await folder.list(), reason, at.now), before.json);
+      await writeCopy(folder, newSafetyName(await folder.list(), reason, at.now), before.json);
     } catch {
       throw new Refusal(
         'A safety copy could not be saved, so nothing was changed. Free some space on your phone and try again.',

@@ -1,6 +1,7 @@
 import { groupBy } from '@wagelight/core/collections';
 import { sql } from 'kysely';
 import type { Db } from '../sql/database';
+import { prepared } from '../sql/prepared';
 
 interface Column {
   name: string;
@@ -35,7 +36,11 @@ export async function readCopiedTables(db: Db): Promise<Table[]> {
   return (await readTables(db)).filter(table => !staysOnPhone(table) && !isDerived(table));
 }
 
+const selectAnyClient = prepared(db => db.selectFrom('clients').select('id').limit(1));
+
 export async function readIsEmpty(db: Db): Promise<boolean> {
+  // Today asks after every change, and nearly every record has a client.
+  if ((await selectAnyClient(db, {})).length > 0) return false;
   const anyRow = (await readCopiedTables(db)).map(({ name }) => sql`SELECT 1 FROM ${sql.id(name)}`);
   const { rows } = await sql`${sql.join(anyRow, sql` UNION ALL `)} LIMIT 1`.execute(db);
   return rows.length === 0;
