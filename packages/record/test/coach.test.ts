@@ -5,6 +5,7 @@ import { chatStore } from '../src/coach/chatStore';
 import { addQuestion, clearChat, removeQuestion, setQueued } from '../src/coach/questions';
 import { readChat, readQueue } from '../src/coach/readChat';
 import {
+  changeTicks,
   chooseModel,
   chooseProvider,
   giveConsent,
@@ -59,6 +60,8 @@ const texts = messages => messages.map(({ text }) => text);
 
 const BARS = {
   'consent is withdrawn': t => t.run(withdrawConsent, null),
+  'a tick is changed after consent is withdrawn': t =>
+    t.run(withdrawConsent, null).then(() => t.run(changeTicks, { includeJournal: true })),
   'the provider changes': t => t.run(chooseProvider, 'openai'),
   'the provider changes and changes back': async t => {
     await t.run(chooseProvider, 'openai');
@@ -159,7 +162,7 @@ test('only what is ticked goes, and unticking the journal starts a new chat', as
     'I have been fasting for 5 hours.\n\nFrom my journal, newest first:\n\n1. Four\n\n2. Three\n\n3. Two\n\nMy question: C?',
   ]);
 
-  await t.agree({ includeChat: true });
+  await t.run(changeTicks, { includeJournal: false });
   await t.say('D?');
   expect(t.sent()).toEqual([plain('D?')]);
   expect((await t.chat()).map(({ endsChat }) => +endsChat).join('')).toBe('000000100');

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Id } from '@wagelight/core/id';
 import { PAGE_SIZE, type PageQuery } from '@wagelight/record/fasting/paging';
-import { useId, type ReactElement, type Ref } from 'react';
+import { useEffect, useId, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 import { useRecord } from '../../data/recordContext';
 import { Body, CONTENT_STYLE } from '../../ui/Body';
@@ -38,19 +38,27 @@ export function PagedList<Item extends { id: Id }>({
     select: joinPages<Item>,
   });
 
-  if (!query.isSuccess)
+  // The list reports its end once, so the wish for more has to outlast a read that is under way.
+  const [rowsSeen, setRowsSeen] = useState(0);
+  const { data = [], hasNextPage, isFetching, isSuccess, fetchNextPage } = query;
+  const needsMore = isSuccess && hasNextPage && !isFetching && rowsSeen >= data.length;
+  useEffect(() => {
+    if (needsMore) void fetchNextPage();
+  }, [needsMore, fetchNextPage]);
+
+  if (!isSuccess)
     return (
       <Body>
         <NotLoaded query={query} />
       </Body>
     );
-  if (query.data.length === 0) return <Body>{empty}</Body>;
+  if (data.length === 0) return <Body>{empty}</Body>;
   return (
     <FlatList
       {...list}
-      data={query.data}
+      data={data}
       keyExtractor={keyOf}
-      onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => setRowsSeen(data.length)}
       onEndReachedThreshold={3}
       windowSize={SCREENS_DRAWN}
       tabIndex={0}

@@ -60,25 +60,32 @@ export async function chooseModel(tx: Tx, typed: string): Promise<void> {
   await forgetFailures(tx);
 }
 
-/** Gives consent, or changes its ticks. `provider` is the one that the user was shown. */
-export async function giveConsent(
-  tx: Tx,
-  { provider, includeJournal, includeChat }: Ticks & { provider: CoachProvider },
-  { now }: Moment,
-): Promise<void> {
+/** Takes only what changed, so that one switch cannot put back another just turned off. */
+export async function changeTicks(tx: Tx, changed: Partial<Ticks>): Promise<void> {
   const setup = await readCoachSetup(tx);
-  if (setup?.provider !== provider)
-    throw new Refusal('Your provider has changed. Open the coach again.');
+  if (!setup?.hasConsent) return;
+  const { includeJournal, includeChat } = { ...setup, ...changed };
   await tx
     .updateTable('coachSettings')
     .set({
-      consentGivenAt: now,
       includeJournal: toBit(includeJournal),
       includeChat: toBit(includeChat),
       // Earlier answers may quote the journal.
       ...(setup.includeJournal && !includeJournal && { chatId: newId() }),
     })
     .execute();
+}
+
+/** `provider` is the one that the user was shown. */
+export async function giveConsent(
+  tx: Tx,
+  { provider, ...ticks }: Ticks & { provider: CoachProvider },
+  { now }: Moment,
+): Promise<void> {
+  if ((await readCoachSetup(tx))?.provider !== provider)
+    throw new Refusal('Your provider has changed. Open the coach again.');
+  await tx.updateTable('coachSettings').set({ consentGivenAt: now }).execute();
+  await changeTicks(tx, ticks);
 }
 
 export async function withdrawConsent(tx: Tx): Promise<void> {

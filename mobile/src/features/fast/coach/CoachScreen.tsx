@@ -28,7 +28,7 @@ export function CoachScreen(): ReactElement {
             icon={KeyRound}
             tone="info"
             title="Add your key in Settings"
-            message="The coach is optional. It uses your own Anthropic or OpenAI key, and that provider’s usage charges apply. Nothing is sent until you agree."
+            message="The coach is optional. Add your own Anthropic or OpenAI key under “Fasting coach”. That provider’s usage charges apply, and nothing is sent until you agree."
             action={{
               label: 'Open Settings',
               tone: 'info',

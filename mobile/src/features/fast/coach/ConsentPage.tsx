@@ -28,7 +28,11 @@ export function ConsentPage({ setup }: { setup: CoachSetup }): ReactElement {
         </Row>
       }
     >
-      <SharingTerms provider={provider} ticks={ticks} onChange={setTicks} />
+      <SharingTerms
+        provider={provider}
+        ticks={ticks}
+        onChange={changed => setTicks({ ...ticks, ...changed })}
+      />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { giveConsent, withdrawConsent } from '@wagelight/record/coach/setup';
+import { changeTicks, withdrawConsent } from '@wagelight/record/coach/setup';
 import type { ReactElement } from 'react';
 import { useRun } from '../../../data/useRun';
 import { useClose } from '../../../navigation/useAppNavigation';
@@ -46,7 +46,7 @@ export function SharingScreen(): ReactElement {
             <SharingTerms
               provider={setup.provider}
               ticks={setup}
-              onChange={ticks => run(giveConsent, { ...ticks, provider: setup.provider })}
+              onChange={changed => run(changeTicks, changed)}
             />
           )
         }

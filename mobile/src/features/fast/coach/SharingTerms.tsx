@@ -12,7 +12,7 @@ import { ExactWords } from './ExactWords';
 interface SharingTermsProps {
   provider: CoachProvider;
   ticks: Ticks;
-  onChange: (ticks: Ticks) => unknown;
+  onChange: (changed: Partial<Ticks>) => unknown;
 }
 
 export function SharingTerms({ provider, ticks, onChange }: SharingTermsProps): ReactElement {
@@ -38,13 +38,13 @@ export function SharingTerms({ provider, ticks, onChange }: SharingTermsProps): 
           title="Last three journal entries"
           hint="Their text and mood. Turning this off starts a new chat."
           isOn={ticks.includeJournal}
-          onChange={includeJournal => onChange({ ...ticks, includeJournal })}
+          onChange={includeJournal => onChange({ includeJournal })}
         />
         <SwitchRow
           title="Earlier messages"
           hint={`The last ${CHAT_TURNS_SENT} of this chat, for follow-up questions.`}
           isOn={ticks.includeChat}
-          onChange={includeChat => onChange({ ...ticks, includeChat })}
+          onChange={includeChat => onChange({ includeChat })}
         />
         <InfoRow title="Work, money and benefits" aside="Never" />
       </RowCard>
