@@ -1,9 +1,9 @@
-import { groupBy } from '../collections';
 import { Money, type Cents } from '../money/money';
 import { addDays, daysBetween, type Day, type DayRange } from '../time/calendar';
 import { SECOND, type Instant, type Zone } from '../time/instant';
 import type { TimeOfDay } from '../time/zone';
 import { grossOf, type Priced } from '../work/pricing';
+import type { Slice } from '../work/slices';
 
 interface Crossing {
   at: Instant;
@@ -22,35 +22,40 @@ export type Standing =
 
 const MINUTES_PER_DAY = 24 * 60;
 
-function crossingWithin(sitting: [Priced, ...Priced[]], before: Money, amount: Cents): Crossing {
-  const { zone } = sitting[0].piece;
-  let gross = before;
-  let at = sitting[0].piece.start;
-  for (const { piece, rate, overtimeSeconds, overtimeRate } of sitting) {
+/** The piece whose pay, increment included, brings gross to the amount. */
+function decidingPiece(priced: readonly Priced[], before: Money, amount: Cents): Slice {
+  const [first, second] = priced;
+  if (!first) throw new Error('The amount has not been met');
+  if (!second) return first.piece;
+  const earlier = priced.slice(0, priced.length / 2);
+  const halfway = before.plus(grossOf(earlier));
+  return halfway.cents() >= amount
+    ? decidingPiece(earlier, before, amount)
+    : decidingPiece(priced.slice(earlier.length), halfway, amount);
+}
+
+/** The first second at which gross, to the cent, met an amount that it has met. */
+function crossingOf(priced: readonly Priced[], amount: Cents): Crossing {
+  const { sittingId, zone } = decidingPiece(priced, Money.zero, amount);
+  const first = priced.findIndex(({ piece }) => piece.sittingId === sittingId);
+  let gross = grossOf(priced.slice(0, first));
+  let at = 0;
+  for (const { piece, rate, overtimeSeconds, overtimeRate } of priced.slice(first)) {
+    if (piece.sittingId !== sittingId) break;
     at = piece.start;
     for (const [hourly, seconds] of [
       [rate, piece.seconds - overtimeSeconds],
       [overtimeRate, overtimeSeconds],
     ] as const) {
-      const needed = gross.secondsUntil(amount, hourly);
-      if (needed <= seconds) return { at: at + needed * SECOND, zone };
-      gross = gross.plus(Money.earned(hourly, seconds));
+      const after = gross.plus(Money.earned(hourly, seconds));
+      if (after.cents() >= amount)
+        return { at: at + gross.secondsUntil(amount, hourly) * SECOND, zone };
+      gross = after;
       at += seconds * SECOND;
     }
   }
   // The time worked fell short, so it was the billing increment, which is added at the stop.
   return { at, zone };
-}
-
-/** The first second at which gross, to the cent, met an amount that it has met. */
-function crossingOf(priced: readonly Priced[], amount: Cents): Crossing {
-  let before = Money.zero;
-  for (const sitting of groupBy(priced, ({ piece }) => piece.sittingId).values()) {
-    const after = before.plus(grossOf(sitting));
-    if (after.cents() >= amount) return crossingWithin(sitting, before, amount);
-    before = after;
-  }
-  throw new Error('The amount has not been met');
 }
 
 /** Carries the average per elapsed day forward. Today counts as a whole day. */
