@@ -4,7 +4,7 @@ import { timeLeftWords } from '@wagelight/core/month/words';
 import { monthOf, yearOf } from '@wagelight/core/time/calendar';
 import { formatDuration, speakDuration } from '@wagelight/core/time/format';
 import type { Client } from '@wagelight/core/work/client';
-import { readWatch } from '@wagelight/record/month/readMonth';
+import { readWatchAndClient } from '@wagelight/record/month/readMonth';
 import { SPACE } from '@wagelight/theme/metrics';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -100,7 +100,8 @@ function ThresholdCard({ watch, client, onEdit }: Watched & { onEdit: () => void
 export function TimerThreshold({ client }: { client: Client }): ReactNode {
   const navigation = useAppNavigation();
   const month = monthOf(useToday());
-  const query = useRecordQuery(readWatch, month);
+  // Today's tile has read this already, so the card is there when the tab opens.
+  const query = useRecordQuery(readWatchAndClient, month);
   const edit = (): void => navigation.navigate('Threshold', { month });
 
   if (!query.isSuccess) return query.isError && <NotLoaded query={query} />;
@@ -118,8 +119,8 @@ export function TimerThreshold({ client }: { client: Client }): ReactNode {
   }
   return (
     <>
-      <ThresholdCard watch={query.data} client={client} onEdit={edit} />
-      <MissingFigure threshold={query.data.threshold} year={yearOf(month)} />
+      <ThresholdCard watch={query.data.watch} client={client} onEdit={edit} />
+      <MissingFigure threshold={query.data.watch.threshold} year={yearOf(month)} />
       <PaycheckWarnings month={month} />
     </>
   );
