@@ -2,6 +2,8 @@ import { changeSinceReport } from '@wagelight/core/paychecks/monthPay';
 import { readMonthPay } from '@wagelight/record/paychecks/readMonthPay';
 import { readReport } from '@wagelight/record/paychecks/readReports';
 import { deleteReport, editReportDetails, logReport } from '@wagelight/record/paychecks/reports';
+import { parseSnapshot, readSnapshot } from '@wagelight/record/snapshot/format';
+import { restoreSnapshot } from '@wagelight/record/snapshot/restore';
 import { renameClient } from '@wagelight/record/work/clients';
 import { deleteSitting } from '@wagelight/record/work/writeSitting';
 import { exportWageReport } from '../src/wageReport/export';
@@ -25,11 +27,14 @@ async function reportedJanuary() {
   return { ...t, kept, log, change, monthPay: pay };
 }
 
-test('the copy outlives edits, new details and the client', async () => {
+test('the copy outlives edits, new details, the client and a restore', async () => {
   const t = await reportedJanuary();
   await t.run(deleteSitting, t.sittingId);
   await t.run(editReportDetails, { ...DETAILS, id: t.kept.id, receipt: ' A-17 ', copy: '' });
   await t.driver.execute('DELETE FROM clients', []);
+  const { json } = await t.read(readSnapshot, t.phone.now);
+  await t.run(deleteReport, t.kept.id);
+  await t.run(restoreSnapshot, { snapshot: parseSnapshot(json) });
 
   const report = await t.read(readReport, t.kept.id);
   expect(report.receipt).toBe('A-17');

@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
-type FactLineProps = { label: string; value?: string; hint?: string; spokenValue?: string } & Pick<
+type FactLineProps = { label: string; value: string; hint?: string; spokenValue?: string } & Pick<
   ComponentProps<typeof Text>,
-  'ink' | 'weight' | 'figures'
+  'variant' | 'ink' | 'weight' | 'figures'
 >;
 
 /** A label with its value at the right, and any hint beneath. It is spoken as one line. */
 export function FactLine({
   label,
-  value = '',
+  value,
   hint = '',
   spokenValue = value,
   figures = true,

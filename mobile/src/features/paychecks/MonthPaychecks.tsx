@@ -5,11 +5,13 @@ import { formatDate, monthName } from '@wagelight/core/time/format';
 import { readMonthPay } from '@wagelight/record/paychecks/readMonthPay';
 import FileText from 'lucide-react-native/icons/file-text';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useToday } from '../../store/liveClock';
+import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
 import { LinkRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
@@ -33,6 +35,12 @@ export function MonthPaychecks({ month }: { month: Month }): ReactNode {
     <Loaded query={useRecordQuery(readMonthPay, month, useToday())}>
       {pay => (
         <>
+          <Button
+            label="Log a paycheck"
+            icon={Plus}
+            fill="tinted"
+            onPress={() => navigation.navigate('Paycheck', {})}
+          />
           <RowCard>
             <LinkRow
               icon={Receipt}

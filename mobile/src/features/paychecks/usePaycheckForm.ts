@@ -10,7 +10,7 @@ import type { Day } from '@wagelight/core/time/calendar';
 import { formatDate } from '@wagelight/core/time/format';
 import { hasTwinPaycheck, savePaycheck } from '@wagelight/record/paychecks/paychecks';
 import type { Payer } from '@wagelight/record/paychecks/readPayers';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useRecord } from '../../data/recordContext';
 import { useRun } from '../../data/useRun';
 import { useToday } from '../../store/liveClock';
@@ -61,5 +61,14 @@ export function usePaycheckForm(
       return true;
     },
   });
+
+  // These two errors can also be put right in the field beside them.
+  const { getFieldState, trigger } = form;
+  const [gross, periodStart] = form.watch(['gross', 'periodStart']);
+  useEffect(() => {
+    for (const name of ['net', 'periodEnd'] as const)
+      if (getFieldState(name).invalid) void trigger(name);
+  }, [gross, periodStart, getFieldState, trigger]);
+
   return { id, form };
 }

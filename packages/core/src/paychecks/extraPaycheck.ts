@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { addDays, daysBetween, monthOf, weekdayOf, type Day, type Month } from '../time/calendar';
 import { periodDays, type PayDates } from './paycheck';
 
@@ -27,15 +28,15 @@ function follows(later: PayDates, earlier: PayDates, step: number): boolean {
 
 /** The unbroken run of paychecks that ends with `last`, latest first. */
 function runUpTo(last: PayDates, recent: readonly PayDates[], step: number): PayDates[] {
-  const before = recent.find(earlier => follows(last, earlier, step));
-  return [last, ...(before ? runUpTo(before, recent, step) : [])];
+  const run = [last];
+  for (const earlier of recent) if (follows(run.at(-1) ?? last, earlier, step)) run.push(earlier);
+  return run;
 }
 
 /** The run's latest pay date as it would have been, had no holiday moved it. */
-function regularDate(last: PayDates, run: readonly PayDates[], step: number): Day {
-  const company = ({ payDate }: PayDates): number =>
-    run.filter(other => weekdayOf(other.payDate) === weekdayOf(payDate)).length;
-  const typical = run.reduce((best, each) => (company(each) > company(best) ? each : best), last);
+function regularDate(run: readonly PayDates[], step: number): Day {
+  const byWeekday = groupBy(run, ({ payDate }) => weekdayOf(payDate));
+  const [typical] = [...byWeekday.values()].reduce((a, b) => (b.length > a.length ? b : a));
   return addDays(typical.payDate, step * run.indexOf(typical));
 }
 
@@ -52,15 +53,13 @@ export function extraPaycheckIn(
   const [rhythm] = recent
     .slice(0, 2)
     .filter(last => daysBetween(last.payDate, today) <= LAPSED_AFTER_DAYS)
-    .flatMap(last =>
-      RHYTHMS.map(each => ({ ...each, last, run: runUpTo(last, recent, each.step) })),
-    )
+    .flatMap(last => RHYTHMS.map(each => ({ ...each, run: runUpTo(last, recent, each.step) })))
     .sort((a, b) => b.run.length - a.run.length);
   if (!rhythm || rhythm.run.length < 2) return null;
 
-  const { last, run, step, usual } = rhythm;
+  const { run, step, usual } = rhythm;
   const dates = run.map(({ payDate }) => payDate).reverse();
-  let next = addDays(regularDate(last, run, step), step);
+  let next = addDays(regularDate(run, step), step);
   for (; monthOf(next) <= month; next = addDays(next, step)) dates.push(next);
   const payDates = dates.filter(day => monthOf(day) === month);
   return payDates.length > usual ? { month, usual, payDates } : null;

@@ -1,6 +1,6 @@
 import type { Id } from '../id';
-import { Money, type Cents } from '../money/money';
-import type { Threshold } from '../month/threshold';
+import type { Cents } from '../money/money';
+import { centsOf, type Threshold } from '../month/threshold';
 import type { Instant } from '../time/instant';
 import { grossOf, priceWork } from '../work/pricing';
 import type { ExtraPaycheck } from './extraPaycheck';
@@ -47,7 +47,7 @@ export function monthThreeWays(
   const totals = totalsOf(source, now, null);
   return {
     totals,
-    over: threshold ? waysOverAlone(totals, Money.of(threshold.amount).cents()) : [],
+    over: threshold ? waysOverAlone(totals, centsOf(threshold)) : [],
   };
 }
 

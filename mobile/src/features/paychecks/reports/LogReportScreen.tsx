@@ -17,6 +17,7 @@ import { useSaveForm } from '../../../ui/form/useSaveForm';
 import { NotLoaded } from '../../../ui/Loaded';
 import { Notice } from '../../../ui/Notice';
 import { Page } from '../../../ui/Page';
+import { Text } from '../../../ui/Text';
 import { ScopePickers } from '../wageReport/ScopePickers';
 import { ReportFields } from './ReportFields';
 
@@ -49,13 +50,17 @@ function LogReportForm({
 
   return (
     <Page title={TITLE} footer={<FormFooter form={form} />}>
-      {!shared && <ScopePickers scope={scope} onChange={setScope} />}
+      {shared ? (
+        <Text variant="heading">
+          {formatMonths(shared)}, {shared.clientName ?? 'all clients'}
+        </Text>
+      ) : (
+        <ScopePickers scope={scope} onChange={setScope} />
+      )}
+      <ReportFields form={form} />
       <Notice
-        tone="primary"
-        title={formatMonths(shared ?? scope)}
         message={`Wagelight keeps a copy of the wage report ${shared ? 'that you just shared' : 'as it stands now'}. Later edits cannot change it. Logging sends nothing to anyone.`}
       />
-      <ReportFields form={form} />
     </Page>
   );
 }

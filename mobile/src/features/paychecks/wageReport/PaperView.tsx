@@ -1,5 +1,4 @@
 import {
-  DETAIL_SEPARATOR,
   fullTitle,
   tableGroups,
   type Paper,
@@ -13,37 +12,7 @@ import { Card } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { FactLine } from '../FactLine';
-
-/** A phone is too narrow for a page's columns. Each row shows one at the right, and the rest beneath. */
-const LEADING_COLUMNS = ['Amount', 'Gross'];
-
-function TableLines({ title, headings, rows }: PaperTable): ReactElement {
-  const leading = headings.findIndex(heading => LEADING_COLUMNS.includes(heading));
-  return (
-    <>
-      <Text variant="label" ink="primary" role="heading">
-        {title}
-      </Text>
-      {rows.map(({ kind, label, details, cells }, index) => {
-        const others = cells.flatMap((cell, column) =>
-          column === leading || cell === ''
-            ? []
-            : `${headings[column] ?? ''} ${cell}`.replace(/ /g, '\u00a0'),
-        );
-        return (
-          <FactLine
-            key={index}
-            label={label}
-            value={cells[leading]}
-            hint={[...details, ...others].join(DETAIL_SEPARATOR)}
-            weight={kind === 'total' || kind === 'subtotal' ? 'bold' : undefined}
-            ink={cells.length === 0 ? 'muted' : undefined}
-          />
-        );
-      })}
-    </>
-  );
-}
+import { TableLines } from './TableLines';
 
 function TablesCard({ tables }: { tables: [PaperTable, ...PaperTable[]] }): ReactElement {
   const [{ caption }] = tables;
@@ -79,7 +48,7 @@ function Masthead({ paper }: { paper: Paper }): ReactElement {
       ))}
       <Divider />
       <Text variant="small" ink="muted">
-        {paper.notices.join(' ')}
+        {paper.notices.join('\n\n')}
       </Text>
     </Card>
   );

@@ -39,7 +39,7 @@ function Preview({ source, children }: { source: WageSource; children: ReactNode
           <LinkRow
             icon={UserPen}
             title="Add your name"
-            hint="So the reader knows whose report it is"
+            hint="It goes at the top of the report"
             onPress={() => navigation.navigate('WorkerName', { name: '' })}
           />
         </RowCard>
