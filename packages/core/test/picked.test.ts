@@ -11,10 +11,13 @@ function sitting(from, until = null) {
   return { ...span, zone, segments: [{ id: 's', taskId: 't', ...span }], notes: [] };
 }
 
+const planDay = (from, now, pieces = [], running = null) =>
+  planNewTime({ range: { from }, pieces, running }, { now, zone });
+
 /** A form whose pickers are set with "17:00" or "2027-01-08". */
 function formOf(planner, subject, nowText) {
   const now = local(nowText);
-  const plan = planner(subject, planner === planNewTime ? { now, zone } : now);
+  const plan = planner(subject, now);
   const form = {
     plan,
     times: { start: wallTimeOf(plan.shown.start, zone), end: wallTimeOf(plan.shown.end, zone) },
@@ -36,7 +39,7 @@ test('22:00 to 06:30 ends the next morning, in whichever order it is entered', (
     ['end', '06:30'],
   ];
   for (const order of ['012', '021', '102', '120', '201', '210']) {
-    const form = formOf(planNewTime, '2027-01-12', '2027-01-12 09:00');
+    const form = formOf(planDay, '2027-01-12', '2027-01-12 09:00');
     for (const index of order) form.set(...steps[index]);
     expect([form.get('start'), form.get('end')]).toEqual(
       ['2027-01-11 22:00', '2027-01-12 06:30'].map(local),
@@ -44,8 +47,28 @@ test('22:00 to 06:30 ends the next morning, in whichever order it is entered', (
   }
 });
 
+test.each([
+  ['09:00', '22:00', '06:30', '2027-01-11', '2027-01-12'],
+  ['09:00', '22:00', '23:30', '2027-01-11', '2027-01-11'],
+  ['20:00', '18:00', '19:00', '2027-01-12', '2027-01-12'],
+  ['16:50', '09:00', '17:00', '2027-01-12', '2027-01-12'],
+])('on January 12 at %s, %s to %s is taken for %s to %s', (now, start, end, ...days) => {
+  const form = formOf(planDay, '2027-01-12', `2027-01-12 ${now}`);
+  const { times } = form.set('start', start).set('end', end);
+  expect([times.start.day, times.end.day]).toEqual(days);
+});
+
+test('added time opens on a free stretch of its day', () => {
+  const now = local('2027-01-12 18:00');
+  const pieces = [sitting('2027-01-12 09:00', '2027-01-12 15:00:20')];
+  const running = sitting('2027-01-12 15:30');
+  expect(planDay('2027-01-11', now, [], running).shown.start).toBe(local('2027-01-11 09:00'));
+  expect(planDay('2027-01-12', now, pieces).shown.start).toBe(local('2027-01-12 15:00'));
+  expect(planDay('2027-01-12', now, pieces, running).shown.end).toBe(local('2027-01-12 09:00'));
+});
+
 test('a date that the user has set stays put', () => {
-  const form = formOf(planNewTime, '2027-01-04', '2027-01-12 09:00');
+  const form = formOf(planDay, '2027-01-04', '2027-01-12 09:00');
   expect(form.set('end', '2027-01-06').set('end', '10:00').get('end')).toBe(
     local('2027-01-06 10:00'),
   );
@@ -78,7 +101,7 @@ test('an earlier start, and a break in a night shift, find their side of midnigh
 });
 
 test('a time that the clocks skipped is refused', () => {
-  const form = formOf(planNewTime, '2027-03-14', '2027-03-15 09:00').set('start', '02:30');
+  const form = formOf(planDay, '2027-03-14', '2027-03-15 09:00').set('start', '02:30');
   expect(() => form.get('start')).toThrow('The clocks skipped 2:30 AM on Mar 14, 2027');
 });
 

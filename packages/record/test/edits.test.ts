@@ -157,6 +157,18 @@ describe('changes of time', () => {
     });
   });
 
+  test('a start that reads the same as the end is refused', async () => {
+    const day = await (await editRecord()).clocked(['09:00', '10:00:40']);
+    await expect(day.edit('times', span('10:00', '10:00:40'))).rejects.toThrow('after the start');
+  });
+
+  test('a move never carries a note into the future', async () => {
+    const day = await (await editRecord()).clocked(...DAY);
+    await day.note('Late', '16:00', '16:30');
+    await day.edit('times', span('18:00', '19:00'));
+    expect((await day.read()).notes).toMatchObject([span('20:00', '20:00')]);
+  });
+
   test('a break up to a switch leaves no sliver of seconds', async () => {
     const t = await editRecord();
     const day = await t.clocked(['09:00', '11:00:40'], ['11:00:40', '12:00', 'Calls']);

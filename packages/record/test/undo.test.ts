@@ -1,10 +1,10 @@
-import { secondsRegained } from '@wagelight/core/editing/totals';
+import { undoWarning } from '@wagelight/core/editing/undoWarning';
 import { isCurrent, undoChange } from '../src/editing/undo';
 import { eraseRecord } from '../src/snapshot/erase';
 import { parseSnapshot, readSnapshot } from '../src/snapshot/format';
 import { restoreSnapshot } from '../src/snapshot/restore';
 import { archiveClient, deleteClient } from '../src/work/clients';
-import { startClock, switchTask } from '../src/work/clock';
+import { setOnBreak, startClock, switchTask } from '../src/work/clock';
 import { writeNote } from '../src/work/notes';
 import { addTask, archiveTask, deleteTask, readTasks } from '../src/work/tasks';
 import { at, editRecord } from './editRecord';
@@ -23,7 +23,6 @@ test('undoing Stop runs the clock on, with its note open again', async () => {
   });
   const before = await t.dump();
   const change = await t.fix(STOP);
-  expect(secondsRegained(change.sittings, at('20:00'), at('20:10'))).toBe(600);
   await t.run(undoChange, change);
   expect(await t.dump()).toEqual(before);
 });
@@ -39,6 +38,22 @@ test('undoing "Stop and start" takes back both, and archives a revived task agai
   const before = await t.dump();
   await t.run(undoChange, await t.fix({ kind: 'stopAndStart', clientId, taskName: 'Visits' }));
   expect(await t.dump()).toEqual(before);
+});
+
+test.each([
+  ['stop', false, 'will count as work'],
+  ['stopAndStart', false, 'will go to that client instead'],
+  ['stopAndStart', true, 'will not count as work'],
+])('a late undo of %s (on a break: %s) says that the time since %s', async (kind, paused, fate) => {
+  const t = await editRecord();
+  await t.clocked(['19:00', null]);
+  await t.run(setOnBreak, paused);
+  const clientId = await t.addClient('30', 'Elm Care');
+  const { sittings } = await t.fix({ kind, chosen: null, clientId, taskName: 'Visits' });
+  expect(undoWarning(sittings, at('20:00'), at('20:05'))).toBeNull();
+  expect(undoWarning(sittings, at('20:00'), at('20:10'))).toContain(
+    `10 minutes since then ${fate}`,
+  );
 });
 
 test('a new task stays if other time has been put on it', async () => {

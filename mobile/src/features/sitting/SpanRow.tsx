@@ -22,7 +22,7 @@ export function SpanRow({ title, times, seconds, onPress, swatch }: SpanRowProps
     <Tappable aria-label={`${title}, ${times}, ${speakDuration(seconds)}, edit`} onPress={onPress}>
       <Row gap="md" style={styles.row}>
         {swatch}
-        <Row wrap gap="xs" style={styles.middle}>
+        <Row wrap style={styles.middle}>
           <Column grow style={styles.words}>
             <Text weight="bold">{title}</Text>
             <Text variant="small" ink="muted">
@@ -41,6 +41,6 @@ export function SpanRow({ title, times, seconds, onPress, swatch }: SpanRowProps
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: 10 },
-  middle: { flex: 1 },
+  middle: { flex: 1, rowGap: 0 },
   words: { flexBasis: '55%' },
 });

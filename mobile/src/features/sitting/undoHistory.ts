@@ -1,5 +1,4 @@
-import { secondsRegained } from '@wagelight/core/editing/totals';
-import { speakDuration } from '@wagelight/core/time/format';
+import { undoWarning } from '@wagelight/core/editing/undoWarning';
 import type { Instant } from '@wagelight/core/time/instant';
 import type { Change } from '@wagelight/record/editing/change';
 import { undoChange } from '@wagelight/record/editing/undo';
@@ -18,7 +17,6 @@ export interface UndoEntry {
 }
 
 const MOST_KEPT = 50;
-const UNASKED_SECONDS = 5 * 60;
 
 /** Latest first. It lasts until the app is closed. */
 export const useUndoHistory = create<{ entries: UndoEntry[] }>(() => ({ entries: [] }));
@@ -31,14 +29,10 @@ export function useUndo(): (entry: UndoEntry) => Promise<void> {
   const run = useRun();
   return async entry => {
     const { change, name, madeAt } = entry;
-    const regained = secondsRegained(change.sittings, madeAt, useLiveClock.getState().now);
+    const message = undoWarning(change.sittings, madeAt, useLiveClock.getState().now);
     const isAgreed =
-      regained <= UNASKED_SECONDS ||
-      (await confirm({
-        title: 'Run the clock again?',
-        message: `It will be as if it never stopped, so the ${speakDuration(regained)} since then will count as work.`,
-        label: 'Run the clock',
-      }));
+      message === null ||
+      (await confirm({ title: `Undo the ${name}?`, message, label: 'Yes, undo it' }));
     if (!isAgreed) return;
 
     await run(undoChange, change);

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
-import { SittingUndo } from '../sitting/UndoButton';
+import { RecentUndo } from '../sitting/UndoButton';
 
 /** For a tap that was forgotten. */
 export function Corrections({ sitting }: { sitting: Sitting }): ReactElement {
@@ -29,7 +29,7 @@ export function Corrections({ sitting }: { sitting: Sitting }): ReactElement {
           onPress={() => navigation.navigate('Sitting', { sittingId: sitting.id })}
         />
       </Row>
-      <SittingUndo sittingId={sitting.id} />
+      <RecentUndo />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { addDays, type Day } from '../time/calendar';
 import { enteredInstant } from '../time/entered';
 import type { HourStyle } from '../time/format';
 import { HOUR, MINUTE, type Instant, type Zone } from '../time/instant';
-import { instantsAt, wallTimeOf, type TimeOfDay, type WallTime } from '../time/zone';
+import { dayOf, instantsAt, wallTimeOf, type TimeOfDay, type WallTime } from '../time/zone';
 import { wholeMinute } from './stamps';
 
 export type Edge = 'start' | 'end';
@@ -25,13 +25,18 @@ export interface TimesPlan {
   isStartOnly?: boolean;
   /** The start's date keeps it within twelve hours of this. Left out, that date stays put. */
   startNear?: Instant;
+  /** A night shift entered under today's date is the one that began yesterday. */
+  mayBeLastNight?: boolean;
   /** The end's date makes it the first such time after this. Left out, after the start. */
   endAfter?: Instant;
 }
 
+function isBefore(a: TimeOfDay, b: TimeOfDay): boolean {
+  return a.hour * 60 + a.minute < b.hour * 60 + b.minute;
+}
+
 function firstDayAt(time: TimeOfDay, from: WallTime): Day {
-  const isEarlier = time.hour * 60 + time.minute < from.hour * 60 + from.minute;
-  return isEarlier ? addDays(from.day, 1) : from.day;
+  return isBefore(time, from) ? addDays(from.day, 1) : from.day;
 }
 
 /** The form after one picker has changed, so that 22:00 to 06:30 ends on the next morning. */
@@ -39,7 +44,7 @@ export function pick(
   times: PickedTimes,
   edge: Edge,
   { day, hour, minute }: WallTime,
-  { zone, shown, isStartOnly, startNear, endAfter }: TimesPlan,
+  { zone, shown, isStartOnly, startNear, mayBeLastNight, endAfter }: TimesPlan,
   now: Instant,
 ): PickedTimes {
   const isDaySet = times[edge].isDaySet === true || day !== times[edge].day;
@@ -49,10 +54,15 @@ export function pick(
 
   if (edge === 'start' && !isDaySet && startNear !== undefined)
     start = { ...start, day: firstDayAt(start, wallTimeOf(startNear - 12 * HOUR, zone)) };
+  const clock = wallTimeOf(now, zone);
+  if (mayBeLastNight && !start.isDaySet && dayOf(shown.start, zone) === clock.day) {
+    const isLastNight = isBefore(end, start) || (start.day < clock.day && isBefore(clock, start));
+    start = { ...start, day: addDays(clock.day, isLastNight ? -1 : 0) };
+  }
   if (!isStartOnly && !end.isDaySet) {
     const from = endAfter === undefined ? start : wallTimeOf(endAfter, zone);
     const likely = firstDayAt(end, from);
-    end = { ...end, day: likely > wallTimeOf(now, zone).day ? from.day : likely };
+    end = { ...end, day: likely > clock.day ? from.day : likely };
   }
   return { start, end };
 }

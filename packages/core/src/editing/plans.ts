@@ -1,7 +1,7 @@
-import type { Day } from '../time/calendar';
 import { HOUR, MINUTE, spanSeconds, type Instant, type Moment, type Span } from '../time/instant';
-import { instantAt, startOfDay } from '../time/zone';
+import { dayOf, instantAt, startOfDay } from '../time/zone';
 import { isClockSetBack } from '../work/clock';
+import type { Work } from '../work/pricing';
 import { breakStart, type Sitting } from '../work/sitting';
 import type { TimesPlan } from './picked';
 import { wholeMinute } from './stamps';
@@ -14,12 +14,27 @@ function closed({ start, end }: Span, now: Instant): TimesPlan['shown'] {
   return { start, end: end ?? Math.max(start, now) };
 }
 
-/** Nine to five, or the last hour while that is not over yet. */
-export function planNewTime(day: Day, { now, zone }: Moment): TimesPlan {
-  const start = instantAt({ day, hour: 9, minute: 0 }, zone);
-  if (start + USUAL_SHIFT <= now) return { zone, shown: { start, end: start + USUAL_SHIFT } };
-  const end = wholeMinute(now);
-  return { zone, shown: { start: Math.max(startOfDay(day, zone), end - HOUR), end } };
+/** Nine to five on an empty day, else an hour beside its work. `work` is that one day's. */
+export function planNewTime(work: Work, { now, zone }: Moment): TimesPlan {
+  const { running } = work;
+  const day = work.range.from;
+  const midnight = startOfDay(day, zone);
+  const taken: Span[] = [
+    ...work.pieces,
+    ...(running && dayOf(running.start, zone) <= day ? [running] : []),
+  ];
+  const nine = instantAt({ day, hour: 9, minute: 0 }, zone);
+  const first = wholeMinute(taken[0]?.start ?? now);
+  const last = wholeMinute(taken.at(-1)?.end ?? now);
+  const likely =
+    taken.length === 0
+      ? { start: nine, end: nine + USUAL_SHIFT }
+      : { start: last, end: last + HOUR };
+  const shown =
+    likely.end <= now && dayOf(likely.start, zone) === day
+      ? likely
+      : { start: Math.max(midnight, first - HOUR), end: Math.max(midnight, first) };
+  return { zone, shown, mayBeLastNight: true };
 }
 
 export function planSitting(sitting: Sitting, now: Instant): TimesPlan {

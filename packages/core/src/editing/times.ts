@@ -23,8 +23,10 @@ export function setTimes(sitting: Sitting, entered: Span, now: Instant): Sitting
   const times = timesFor(sitting, entered);
   if (isSameSpan(times, sitting)) return sitting;
   const isElsewhere =
-    wholeMinute(times.start) >= wholeMinute(sitting.end ?? Infinity) ||
-    (times.end ?? Infinity) <= sitting.start;
+    times.start !== sitting.start &&
+    times.end !== sitting.end &&
+    (wholeMinute(times.start) >= wholeMinute(sitting.end ?? Infinity) ||
+      (times.end ?? Infinity) <= sitting.start);
   const moved = isElsewhere
     ? shifted(sitting, wholeMinute(times.start) - wholeMinute(sitting.start))
     : sitting;
@@ -36,7 +38,14 @@ export function setTimes(sitting: Sitting, entered: Span, now: Instant): Sitting
     end: index === length - 1 ? (bounds.end ?? segment.end) : segment.end,
   }));
   const changed = retimed(moved, clipped(stretched, bounds), now);
-  return { ...changed, byHand: changed.byHand || isElsewhere };
+  if (!isElsewhere) return changed;
+  // A note from a part that was trimmed off must not be carried into the future.
+  const notes = changed.notes.map(note => ({
+    ...note,
+    start: Math.min(note.start, now),
+    end: Math.min(note.end ?? now, now),
+  }));
+  return { ...changed, notes, byHand: true };
 }
 
 /** A finished sitting for work that the clock never saw. */

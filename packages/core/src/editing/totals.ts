@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../collections';
+import { groupBy } from '../collections';
 import type { Id } from '../id';
 import { ALL_TIME, dayRange, type DayRange } from '../time/calendar';
 import { spanSeconds, type Instant, type Span, type Zone } from '../time/instant';
@@ -61,15 +61,4 @@ export function sittingShares(work: Work, now: Instant): SittingShare[] {
       seconds: toMinute(secondsOf(priced)),
     };
   });
-}
-
-/** The time since a change that undoing it would count as work, by setting a clock going again. */
-export function secondsRegained(
-  changed: readonly Record<'before' | 'after', Sitting | null>[],
-  changedAt: Instant,
-  now: Instant,
-): number {
-  const gainOf = (sitting: Sitting | null): number =>
-    sitting ? workedSeconds(sitting, now) - workedSeconds(sitting, changedAt) : 0;
-  return sumBy(changed, ({ before, after }) => Math.max(0, gainOf(before) - gainOf(after)));
 }

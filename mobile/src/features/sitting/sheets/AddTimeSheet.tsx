@@ -1,8 +1,11 @@
 import { planNewTime } from '@wagelight/core/editing/plans';
 import type { Id } from '@wagelight/core/id';
-import type { Day } from '@wagelight/core/time/calendar';
 import { taskNameField } from '@wagelight/core/work/client';
-import { readLikelyTasks, type LikelyTask } from '@wagelight/record/editing/readLikelyTasks';
+import {
+  readNewTimeChoices,
+  type LikelyTask,
+  type NewTimeChoices,
+} from '@wagelight/record/editing/readNewTimeChoices';
 import { useState, type ReactElement } from 'react';
 import { useRecordQuery } from '../../../data/useRecordQuery';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -19,11 +22,11 @@ import { useTimesForm } from './useTimesForm';
 
 const TITLE = 'Add time';
 
-function AddTimeForm(props: { clientId: Id; day: Day; choices: LikelyTask[] }): ReactElement {
-  const { day, choices } = props;
+function AddTimeForm(props: NewTimeChoices & { clientId: Id }): ReactElement {
+  const { work, choices } = props;
   const [clientId, setClientId] = useState(props.clientId);
   const editor = useTimesForm({
-    plan: at => planNewTime(day, at),
+    plan: at => planNewTime(work, at),
     text: {
       initial: choices.find(choice => choice.clientId === props.clientId)?.taskName ?? '',
       field: taskNameField,
@@ -61,9 +64,10 @@ function AddTimeForm(props: { clientId: Id; day: Day; choices: LikelyTask[] }): 
 }
 
 export function AddTimeSheet({ route }: ScreenProps<'AddTime'>): ReactElement {
-  const query = useRecordQuery(readLikelyTasks, route.params.clientId);
+  const { clientId, day } = route.params;
+  const query = useRecordQuery(readNewTimeChoices, clientId, day);
   return query.data ? (
-    <AddTimeForm {...route.params} choices={query.data} />
+    <AddTimeForm clientId={clientId} {...query.data} />
   ) : (
     <Sheet title={TITLE}>
       <NotLoaded query={query} />

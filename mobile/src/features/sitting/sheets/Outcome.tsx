@@ -29,7 +29,7 @@ function Preview({ proposal }: { proposal: Proposal }): ReactNode {
   return (
     <Card>
       <Text variant="small" ink="muted">
-        {formatWeekdayAndDay(day)}, {spanWords(sitting, sitting.zone, day, at)}
+        Sitting: {formatWeekdayAndDay(day)}, {spanWords(sitting, sitting.zone, day, at)}
       </Text>
       <PayLine {...totals} />
       {isOverlong(sitting, at.now) && (

@@ -28,7 +28,7 @@ export function SplitSheet({ route }: ScreenProps<'SplitTask'>): ReactElement {
   });
   return (
     <FormSheet title="Split in two" form={editor.form} saveLabel="Split" showsMoney>
-      <TimeField {...editor} edge="start" label="Switch" hint={`${taskName} is ${span}.`} />
+      <TimeField {...editor} edge="start" label="Switch" hint={`${taskName}: ${span}.`} />
       <TaskField form={editor.form} clientId={clientId} label="Task after the switch" />
       <Outcome {...editor} />
     </FormSheet>
