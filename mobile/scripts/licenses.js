@@ -44,12 +44,18 @@ function shippedFolders(sources) {
 }
 
 function packageNotice(folder) {
-  const { name, license, homepage, repository } = JSON.parse(read(`${folder}/package.json`));
+  const {
+    name,
+    licenses,
+    license = licenses[0].type,
+    homepage,
+    repository,
+  } = JSON.parse(read(`${folder}/package.json`));
   const texts = fs
     .readdirSync(path.resolve(ROOT, folder))
     .filter(file => /^(licen[cs]e|copying|notice)/i.test(file))
     .map(file => reflow(read(`${folder}/${file}`)));
-  const address = homepage ?? repository?.url ?? repository;
+  const address = homepage ?? repository?.url?.replace('git+', '') ?? repository;
   return { name, license, text: texts.join('\n') || pointer(license, address) };
 }
 
@@ -95,7 +101,12 @@ function assetNotices() {
 /** `sources` are the bundle's files, relative to the repository. */
 function listLicenses(sources) {
   const software = [...shippedFolders(sources).map(packageNotice), ...podNotices()];
-  const byName = new Map(software.map(notice => [notice.name, notice]));
+  // Two versions of a package can ship, each with its own notice.
+  const textOf = name =>
+    [...new Set(software.filter(each => each.name === name).map(each => each.text))].join('\n');
+  const byName = new Map(
+    software.map(notice => [notice.name, { ...notice, text: textOf(notice.name) }]),
+  );
   return [
     ...assetNotices(),
     ...[...byName.values()].sort((a, b) => a.name.localeCompare(b.name, 'en')),

@@ -10,6 +10,7 @@ import { readPaycheckList } from '../src/paychecks/readPaycheckList';
 import { readWageSource } from '../src/paychecks/readWageSource';
 import { readSchedule } from '../src/schedule/readSchedule';
 import { readToday } from '../src/today/readToday';
+import { readTrial } from '../src/trial/readTrial';
 import { readClients } from '../src/work/readClients';
 import { requireSitting } from '../src/work/readSitting';
 import { writeSitting } from '../src/work/writeSitting';
@@ -149,6 +150,7 @@ async function expectUsable() {
     await read(readMonthPay, '2027-01', '2027-01-19'),
     await read(readPaycheckList, 12, '2027-01-19'),
     buildWageReport(await read(readWageSource, january), phone.now),
+    await read(readTrial, '2027-01'),
     await read(readFasting),
     await read(readMeasures),
     await read(readSchedule, { ...phone, withDetails: true }),

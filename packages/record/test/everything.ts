@@ -77,5 +77,9 @@ export const EVERYTHING = {
     { goalHours: 18, start: at('19 04:00') },
   ],
   fastAlert: true,
+  trial: {
+    firstMonth: '2026-10',
+    rulings: [{ month: '2026-11', counts: true, note: 'By letter' }],
+  },
   journal: [{ text: 'Slept badly', mood: 2, at: at('10 12:00') }],
 };

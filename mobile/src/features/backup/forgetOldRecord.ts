@@ -6,6 +6,7 @@ import { useTimerChoice } from '../../store/timerChoice';
 import { useToast } from '../../store/toasts';
 import { useGoalChoice } from '../fast/clock/goalChoice';
 import { showMonth } from '../month/monthOnView';
+import { useUndoHistory } from '../sitting/undoHistory';
 import { useTimesheetChoice } from '../timesheet/choice';
 
 function reset<State>(store: StoreApi<State>): void {
@@ -15,6 +16,7 @@ function reset<State>(store: StoreApi<State>): void {
 /** Empties what memory holds of a record that has gone. An Undo would write part of it back. */
 export function forgetOldRecord(): void {
   reset(useToast);
+  reset(useUndoHistory);
   reset(useTimerChoice);
   reset(useTimesheetChoice);
   reset(useGoalChoice);
