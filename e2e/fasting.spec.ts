@@ -198,6 +198,13 @@ test('a long journal and chat scroll page by page, drawing only the rows nearby'
       expect(await words(page, oldest).count()).toBe(1);
     }).toPass({ intervals: [50], timeout: 60_000 });
     expect(await words(page, rows).count()).toBeLessThan(100);
+    // A virtualized list loses its place in space that belongs to no row.
+    const spaceBetweenRows = await words(page, oldest).evaluate(text => {
+      const cell = text.closest('[tabindex="0"]:not([role]) > * > *')!;
+      const [before, own] = [cell.previousElementSibling, cell] as HTMLElement[];
+      return own.offsetTop - before.offsetTop - before.offsetHeight;
+    });
+    expect(spaceBetweenRows).toBe(0);
     await tap(page, 'Back');
   }
 });

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Id } from '@wagelight/core/id';
 import { PAGE_SIZE, type PageQuery } from '@wagelight/record/fasting/paging';
 import { useEffect, useId, useState, type ReactElement, type Ref } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useRecord } from '../../data/recordContext';
 import { Body, CONTENT_STYLE } from '../../ui/Body';
 import { NotLoaded } from '../../ui/Loaded';
@@ -12,6 +12,10 @@ const SCREENS_DRAWN = 7;
 
 const keyOf = ({ id }: { id: Id }): Id => id;
 const joinPages = <Item,>({ pages }: { pages: Item[][] }): Item[] => pages.flat();
+
+function Separator(): ReactElement {
+  return <View style={styles.separator} />;
+}
 
 interface PagedListProps<Item> {
   read: PageQuery<Item>;
@@ -64,7 +68,14 @@ export function PagedList<Item extends { id: Id }>({
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      contentContainerStyle={CONTENT_STYLE}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={styles.content}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A gap belongs to no row, so a list scrolled to one loses its place and draws the wrong rows.
+  content: { ...CONTENT_STYLE, gap: 0 },
+  separator: { height: CONTENT_STYLE.gap },
+});
