@@ -1,7 +1,7 @@
 import type { Id } from '../id';
 import { Exact, Money, type DecimalText } from '../money/money';
 import { memoize } from '../collections';
-import { addDays, holds, inForce, weekOf, type DayRange } from '../time/calendar';
+import { addDays, holds, inForce, weekOf, type Day, type DayRange } from '../time/calendar';
 import type { Instant } from '../time/instant';
 import { startOfDay } from '../time/zone';
 import { rateOn, type Client, type Overtime } from './client';
@@ -34,11 +34,16 @@ export interface PricingOptions {
   asIfStopped?: boolean;
 }
 
+function hasOvertime(client: Client): boolean {
+  return client.payRules.some(rule => rule.overtime);
+}
+
 /** Overtime depends on the rest of the week, so it takes more days to price than are asked for. */
 export function pricingRange(range: DayRange, clients: readonly Client[]): DayRange {
-  const hasOvertime = clients.some(client => client.payRules.some(rule => rule.overtime));
   // After a flight east over the date line, earlier work can carry a later date.
-  return hasOvertime ? { from: addDays(range.from, -6), until: addDays(range.until, 2) } : range;
+  return clients.some(hasOvertime)
+    ? { from: addDays(range.from, -6), until: addDays(range.until, 2) }
+    : range;
 }
 
 function openSlices({ running, range, clients }: Work<Stint>, now: Instant): Slice[] {
@@ -54,40 +59,54 @@ function openSlices({ running, range, clients }: Work<Stint>, now: Instant): Sli
   );
 }
 
-/** Adds to a running count, and returns what it was before. */
-function advance(counts: Map<string, number>, key: string, seconds: number): number {
-  const before = counts.get(key) ?? 0;
-  counts.set(key, before + seconds);
-  return before;
+/** Seconds so far in one client's day or week. */
+interface Tally {
+  seconds: number;
 }
 
-/** Seconds past the daily limit do not count toward the weekly one, so none is counted twice. */
-function countOvertime(
-  counts: Map<string, number>,
-  client: Client,
-  piece: Stint,
-  overtime: Overtime | null,
-): number {
-  const earlierToday = advance(counts, `${client.id} day ${piece.day}`, piece.seconds);
-  const withinDay = Math.min(
-    piece.seconds,
-    Math.max(0, (overtime?.dailySeconds ?? Infinity) - earlierToday),
-  );
-  const earlierThisWeek = advance(
-    counts,
-    `${client.id} week ${weekOf(piece.day, client.weekStartsOn).from}`,
-    withinDay,
-  );
-  const withinWeek = Math.min(
-    withinDay,
-    Math.max(0, (overtime?.weeklySeconds ?? Infinity) - earlierThisWeek),
-  );
-  return piece.seconds - withinWeek;
+/** Adds to a tally, and returns how many of the added seconds are within the limit. */
+function addWithin(tally: Tally, seconds: number, limit: number): number {
+  const room = limit - tally.seconds;
+  tally.seconds += seconds;
+  return Math.max(0, Math.min(seconds, room));
 }
 
 const multipliedBy = memoize((multiplier: DecimalText) =>
   memoize((rate: DecimalText) => new Exact(rate).times(multiplier).toFixed()),
 );
+
+type Adjust = (entry: Priced<Stint>) => void;
+
+/** Seconds past the daily limit do not count toward the weekly one, so none is counted twice. */
+function countOvertime(day: Tally, week: Tally, overtime: Overtime | null): Adjust {
+  return entry => {
+    const { seconds } = entry.piece;
+    const withinDay = addWithin(day, seconds, overtime?.dailySeconds ?? Infinity);
+    entry.overtimeSeconds =
+      seconds - addWithin(week, withinDay, overtime?.weeklySeconds ?? Infinity);
+    if (overtime) entry.overtimeRate = multipliedBy(overtime.multiplier)(entry.rate);
+  };
+}
+
+function roundEachTask(step: number): Adjust {
+  const tasks = new Map<Id, { seconds: number; last: Priced<Stint> }>();
+  return entry => {
+    const earlier = tasks.get(entry.piece.taskId);
+    const seconds = (earlier?.seconds ?? 0) + entry.piece.seconds;
+    if (earlier) earlier.last.roundingSeconds = 0;
+    entry.roundingSeconds = (step - (seconds % step)) % step;
+    tasks.set(entry.piece.taskId, { seconds, last: entry });
+  };
+}
+
+/** How one sitting's day is paid. Its pieces come together, since sittings never overlap. */
+interface Terms {
+  sittingId: Id;
+  day: Day;
+  rate: DecimalText;
+  isInRange: boolean;
+  adjustments: Adjust[];
+}
 
 /** The one calculation behind every money figure: the range's work up to `now`, in order of time. */
 export function priceWork<Piece extends Stint>(
@@ -96,32 +115,38 @@ export function priceWork<Piece extends Stint>(
   { asIfStopped = false }: PricingOptions = {},
 ): Priced<Piece | Slice>[] {
   const clients = new Map(work.clients.map(client => [client.id, client]));
+  const withOvertime = new Set(work.clients.filter(hasOvertime));
   const unroundedSitting: Id | undefined = asIfStopped ? undefined : work.running?.id;
-  const overtimeCounts = new Map<string, number>();
-  const billedTasks = new Map<string, { seconds: number; last: Priced<Stint> }>();
-  const priced: Priced<Piece | Slice>[] = [];
+  const tallies = (): ((from: Day) => Tally) => memoize(() => ({ seconds: 0 }));
+  const talliesOf = memoize<Client, Record<'day' | 'week', (from: Day) => Tally>>(() => ({
+    day: tallies(),
+    week: tallies(),
+  }));
 
-  for (const piece of [...work.pieces, ...openSlices(work, now)]) {
-    const client = clients.get(piece.clientId);
-    if (!client) throw new Error(`Work for unknown client ${piece.clientId}`);
-    const rate = piece.ownRate ?? rateOn(client, piece.beganOn);
-    const entry = { piece, rate, overtimeSeconds: 0, overtimeRate: rate, roundingSeconds: 0 };
-    if (holds(work.range, piece.day)) priced.push(entry);
-    if (client.payRules.length === 0) continue;
-
-    const { overtime = null, incrementMinutes = null } = inForce(client.payRules, piece.day) ?? {};
-    entry.overtimeSeconds = countOvertime(overtimeCounts, client, piece, overtime);
-    if (overtime) entry.overtimeRate = multipliedBy(overtime.multiplier)(rate);
-
-    if (incrementMinutes !== null && piece.sittingId !== unroundedSitting) {
-      const key = `${piece.sittingId} ${piece.day} ${piece.taskId}`;
-      const earlier = billedTasks.get(key);
-      const seconds = (earlier?.seconds ?? 0) + piece.seconds;
-      const step = incrementMinutes * 60;
-      if (earlier) earlier.last.roundingSeconds = 0;
-      entry.roundingSeconds = Math.ceil(seconds / step) * step - seconds;
-      billedTasks.set(key, { seconds, last: entry });
+  const termsOf = ({ clientId, sittingId, day, ownRate, beganOn }: Stint): Terms => {
+    const client = clients.get(clientId);
+    if (!client) throw new Error(`Work for unknown client ${clientId}`);
+    const rule = inForce(client.payRules, day);
+    const adjustments: Adjust[] = [];
+    if (withOvertime.has(client)) {
+      const tally = talliesOf(client);
+      const week = weekOf(day, client.weekStartsOn).from;
+      adjustments.push(countOvertime(tally.day(day), tally.week(week), rule?.overtime ?? null));
     }
+    if (rule?.incrementMinutes && sittingId !== unroundedSitting)
+      adjustments.push(roundEachTask(rule.incrementMinutes * 60));
+    const rate = ownRate ?? rateOn(client, beganOn);
+    return { sittingId, day, rate, isInRange: holds(work.range, day), adjustments };
+  };
+
+  const priced: Priced<Piece | Slice>[] = [];
+  let terms: Terms | undefined;
+  for (const piece of [...work.pieces, ...openSlices(work, now)]) {
+    if (terms?.sittingId !== piece.sittingId || terms.day !== piece.day) terms = termsOf(piece);
+    const { rate } = terms;
+    const entry = { piece, rate, overtimeSeconds: 0, overtimeRate: rate, roundingSeconds: 0 };
+    for (const adjust of terms.adjustments) adjust(entry);
+    if (terms.isInRange) priced.push(entry);
   }
   return priced;
 }
@@ -129,9 +154,12 @@ export function priceWork<Piece extends Stint>(
 /** Sums whole seconds first and multiplies once per rate, since decimal math is the slow part. */
 export function grossOf(priced: readonly Priced<Stint>[]): Money {
   const secondsByRate = new Map<DecimalText, number>();
+  const add = (rate: DecimalText, seconds: number): void => {
+    secondsByRate.set(rate, (secondsByRate.get(rate) ?? 0) + seconds);
+  };
   for (const { piece, rate, overtimeSeconds, overtimeRate, roundingSeconds } of priced) {
-    advance(secondsByRate, rate, piece.seconds - overtimeSeconds + roundingSeconds);
-    if (overtimeSeconds > 0) advance(secondsByRate, overtimeRate, overtimeSeconds);
+    add(rate, piece.seconds - overtimeSeconds + roundingSeconds);
+    if (overtimeSeconds > 0) add(overtimeRate, overtimeSeconds);
   }
   let gross = Money.zero;
   secondsByRate.forEach((seconds, rate) => {

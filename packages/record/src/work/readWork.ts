@@ -22,27 +22,34 @@ function inScope(
     .select(['clientId', 'sittingId', 'taskId', 'day', 'beganOn', 'ownRate'])
     .where('day', '>=', slot.from)
     .where('day', '<', slot.until)
-    .where('clientId', '=', sql<Id>`coalesce(${slot.clientId}, clientId)`)
-    .orderBy('start');
-}
-
-function summed(db: Db, slot: Slots<Scope>): SelectQueryBuilder<Tables, 'slices', Stint> {
-  return inScope(db, slot)
-    .select(({ fn }) => [fn.min('start').as('start'), fn.sum<number>('seconds').as('seconds')])
-    .groupBy(['day', 'sittingId']);
+    .where('clientId', '=', sql<Id>`coalesce(${slot.clientId}, clientId)`);
 }
 
 const selectSlices = prepared((db, slot: Slots<Scope>) =>
-  inScope(db, slot).select([
-    'start',
-    'seconds',
-    'zone',
-    'offsetMinutes',
-    sql<number>`start + seconds * 1000`.as('end'),
-  ]),
+  inScope(db, slot)
+    .orderBy('start')
+    .select([
+      'start',
+      'seconds',
+      'zone',
+      'offsetMinutes',
+      sql<number>`start + seconds * 1000`.as('end'),
+    ]),
 );
-const sumBySitting = prepared(summed);
-const sumByTask = prepared((db, slot: Slots<Scope>) => summed(db, slot).groupBy('taskId'));
+
+// One JSON value, since each row that leaves SQLite costs more than its parsing.
+const stintsJson = sql<string>`json_group_array(json_object(
+  'clientId', clientId, 'sittingId', sittingId, 'taskId', taskId, 'day', day, 'beganOn', beganOn,
+  'ownRate', ownRate, 'start', start, 'seconds', seconds) order by start)`;
+
+/** `rounded` is a JSON list of the clients whose tasks are kept apart, to be rounded up one by one. */
+const selectStints = prepared((db, slot: Slots<Scope & { rounded: string }>) => {
+  const roundedTask = sql`case when clientId in (select value from json_each(${slot.rounded})) then taskId end`;
+  const summed = inScope(db, slot)
+    .select(({ fn }) => [fn.min('start').as('start'), fn.sum('seconds').as('seconds')])
+    .groupBy(['day', 'sittingId', roundedTask]);
+  return db.selectFrom(summed.as('stints')).select(stintsJson.as('json'));
+});
 
 async function readSlices(db: Db, scope: Scope): Promise<Slice[]> {
   const slices = await selectSlices(db, scope);
@@ -50,11 +57,12 @@ async function readSlices(db: Db, scope: Scope): Promise<Slice[]> {
   return slices;
 }
 
-function readStints(db: Db, scope: Scope, clients: Client[]): Promise<Stint[]> {
-  const roundsEachTask = clients.some(client =>
-    client.payRules.some(rule => rule.incrementMinutes),
-  );
-  return (roundsEachTask ? sumByTask : sumBySitting)(db, scope);
+async function readStints(db: Db, scope: Scope, clients: Client[]): Promise<Stint[]> {
+  const ids = clients
+    .filter(({ payRules }) => payRules.some(rule => rule.incrementMinutes))
+    .map(({ id }) => id);
+  const [row] = await selectStints(db, { ...scope, rounded: JSON.stringify(ids) });
+  return row ? (JSON.parse(row.json) as Stint[]) : [];
 }
 
 async function gather<Piece extends Stint>(
