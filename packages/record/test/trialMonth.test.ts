@@ -99,11 +99,11 @@ describe('earnings', () => {
     });
     const { entries, used, toCheck } = await t.ledger();
     expect(entries.map(({ estimate }) => estimate)).toMatchObject([
-      { month: '2026-03', byPeriod: 69_300, fromClock: 20_000, doubts: [] },
+      { month: '2026-03', byPeriod: 69_300, fromClock: 20_000, doubts: ['days-worked'] },
       { month: '2026-04', byPeriod: 69_300, fromClock: 10_000, doubts: [] },
       { month: '2026-05', earnings: 0, paid: 138_600, doubts: ['pay-date'] },
     ]);
-    expect({ used, toCheck }).toEqual({ used: [], toCheck: 1 });
+    expect({ used, toCheck }).toEqual({ used: [], toCheck: 2 });
   });
 
   test('keep the days under a small bonus until their paycheck is logged', async () => {
@@ -135,15 +135,15 @@ describe('earnings', () => {
   });
 
   test.each([
-    ['well under', 70, '800'],
-    ['well over', 25, '800'],
-  ])('are in doubt when pay is %s the clock', async (_, hours, gross) => {
+    ['well under', 70, ['days-worked', 'missing-paycheck']],
+    ['well over', 25, ['missing-paycheck']],
+  ])('are in doubt when pay is %s the clock', async (_, hours, doubts) => {
     expect(
       await march({
         sittings: work('Elm', '2026-03-10', hours),
-        paychecks: [pay('Elm', gross, '2026-03-01', '2026-03-31')],
+        paychecks: [pay('Elm', '800', '2026-03-01', '2026-03-31')],
       }),
-    ).toMatchObject({ earnings: 80_000, reasons: [], doubts: ['missing-paycheck'] });
+    ).toMatchObject({ earnings: 80_000, reasons: [], doubts });
   });
 
   test('reach into months that pay was logged ahead for', async () => {

@@ -6,6 +6,7 @@ export function useOpenMonth(): (month: Month) => void {
   const navigation = useAppNavigation();
   return month => {
     showMonth(month);
-    navigation.navigate('Tabs', { screen: 'Month' }, { pop: true });
+    // Going back would show Month scrolled down to its links, with the month's name out of sight.
+    navigation.reset({ index: 0, routes: [{ name: 'Tabs', params: { screen: 'Month' } }] });
   };
 }

@@ -40,6 +40,8 @@ interface MonthFacts extends PaidTotals {
   hasExtraPay: boolean;
   /** The clock's figure for days whose only paycheck is far from it. */
   inDoubt: Cents;
+  /** The clock's figure for every day. Like `paid`, it only warns. */
+  worked: Cents;
   selfEmployedSeconds: number;
   /** For clients not yet marked as employer or customer. */
   unmarkedSeconds: number;
@@ -48,7 +50,7 @@ interface MonthFacts extends PaidTotals {
 /** Why a month may count. */
 export type Reason = 'earnings' | 'hours' | 'unmarked-hours';
 /** Why a month that has no such reason still deserves a look. */
-export type Doubt = 'no-amount' | 'missing-paycheck' | 'pay-date';
+export type Doubt = 'no-amount' | 'pay-date' | 'days-worked' | 'missing-paycheck';
 
 export interface TrialMonth extends MonthFacts {
   reasons: Reason[];
@@ -68,8 +70,9 @@ function judge(facts: MonthFacts): TrialMonth {
   if (reasons.length === 0) {
     // The amounts rise, so being under a later year's proves nothing.
     if (figure.year > yearOf(month) && earnings > 0) doubts.push('no-amount');
-    if (earnings + facts.inDoubt > amount) doubts.push('missing-paycheck');
     if (facts.paid > amount) doubts.push('pay-date');
+    if (facts.worked > amount) doubts.push('days-worked');
+    if (earnings + facts.inDoubt > amount) doubts.push('missing-paycheck');
   }
   return { ...facts, reasons, doubts };
 }
@@ -99,6 +102,7 @@ function assess(
       fromClock,
       hasExtraPay: byCover.has('extra'),
       inDoubt: grossOf(byCover.get('doubtful') ?? []).cents(),
+      worked: grossOf(worked).cents(),
       selfEmployedSeconds: secondsOf(byKind.get('self-employed') ?? []),
       unmarkedSeconds: secondsOf(byKind.get(null) ?? []),
     });

@@ -26,7 +26,8 @@ const SENTENCES: Record<Reason | Doubt, (month: TrialMonth) => string> = {
   'no-amount': ({ month }) => `The amount for ${yearOf(month)} is not known, and may be lower.`,
   'missing-paycheck': () =>
     'A paycheck is far from your timesheet. If it was a bonus or a correction, the regular pay for those days would take this month over.',
-  'pay-date': ({ paid }) => `But the paychecks dated in this month come to ${formatCents(paid)}.`,
+  'days-worked': ({ worked }) => `Your timesheet for its days comes to ${formatCents(worked)}.`,
+  'pay-date': ({ paid }) => `Paychecks dated in it come to ${formatCents(paid)}.`,
 };
 
 /** Why a month may count, or why it may not. */
@@ -65,15 +66,15 @@ export function explainEntry(entry: Entry, ledger: Ledger, thisMonth: Month): st
   return `${placeWords(entry, ledger, thisMonth)} ${reason}`.trim();
 }
 
-/** "3 of 9 may be used, and 1 more month to check" */
+/** "3 of 9 may count, and 1 more month to check" */
 export function countWords({ used, toCheck, ninth }: Ledger): string {
   const more =
     toCheck > 0 && ninth === null ? `, and ${count(toCheck, 'more month')} to check` : '';
-  return `${used.length} of ${TRIAL_MONTHS} may be used${more}`;
+  return `${used.length} of ${TRIAL_MONTHS} may count${more}`;
 }
 
 export function hoursLeftWords(seconds: number): string {
   if (seconds > EIGHTY_HOURS) return 'More than 80 hours, so this month may count.';
   if (seconds === EIGHTY_HOURS) return 'Exactly 80 hours. Any more may use a trial month.';
-  return `${speakDuration(EIGHTY_HOURS - upToMinute(seconds))} under. More than 80 hours may use a trial month, however little they pay.`;
+  return `${speakDuration(EIGHTY_HOURS - upToMinute(seconds))} left. More than 80 hours may use a trial month, however little they pay.`;
 }

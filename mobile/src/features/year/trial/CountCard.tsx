@@ -40,7 +40,7 @@ export function CountCard({ ledger }: { ledger: Ledger }): ReactElement {
         aria-label={[`Trial months: ${countWords(ledger)}`, ...used.map(formatMonth)].join('. ')}
       >
         <Text variant="label" ink="muted">
-          May be used · estimate
+          Months that may count
         </Text>
         <Text variant="figure" figures>
           {used.length} of {TRIAL_MONTHS}
@@ -56,9 +56,10 @@ export function CountCard({ ledger }: { ledger: Ledger }): ReactElement {
           {count(toCheck, 'more month')} to check below.
         </Text>
       )}
-      {isNineInDoubt && (
+      {(isNineInDoubt || (ninth !== null && toCheck > 0)) && (
         <Text variant="small" weight="bold" ink="warning">
-          If the months marked “Check” count too, your trial may already be over.
+          If the months marked “Check” count too, your trial may{' '}
+          {ninth === null ? 'already be over' : 'have ended sooner'}.
         </Text>
       )}
       <Text variant="small" ink="muted">

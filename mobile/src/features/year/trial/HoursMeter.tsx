@@ -30,7 +30,7 @@ export function HoursMeter({ source, month }: { source: TrialSource; month: Mont
         {title}
       </Text>
       <Text variant="heading" figures>
-        {formatDuration(seconds)} of 80h
+        {seconds > 0 ? formatDuration(seconds) : '0h'} of 80h
       </Text>
       <Bar value={seconds} scale={Math.max(seconds, EIGHTY_HOURS)} limit={EIGHTY_HOURS} />
       <Text variant="small" ink="muted">

@@ -28,7 +28,7 @@ import { HoursMeter } from './HoursMeter';
 import { AmountQuestions } from './Questions';
 
 function Earnings({ estimate }: { estimate: TrialMonth }): ReactElement {
-  const { byPeriod, fromClock, earnings, paid, figure } = estimate;
+  const { byPeriod, fromClock, earnings, paid, worked, figure } = estimate;
   return (
     <Card label="Earnings · estimate">
       <FactLine
@@ -56,9 +56,16 @@ function Earnings({ estimate }: { estimate: TrialMonth }): ReactElement {
         }
       />
       <FactLine label={`Trial work amount, ${figure.year}`} value={formatAmount(figure.amount)} />
+      {worked > 0 && worked !== earnings && (
+        <FactLine
+          label="By day worked"
+          value={formatCents(worked)}
+          hint="Your timesheet alone, as Month shows it. Not in the count."
+        />
+      )}
       {paid > 0 && (
         <FactLine
-          label="Paid in this month"
+          label="By pay date"
           value={formatCents(paid)}
           hint="Not in the count. Social Security may go by pay date unless your pay stubs show when you earned it."
         />
@@ -103,13 +110,6 @@ function MonthDetails({ month, source, ruling }: MonthToRule): ReactElement {
         </Text>
         <Text>{explainMonth(estimate)}</Text>
       </Card>
-      {(estimate.earnings > 0 || estimate.paid > 0) && (
-        <>
-          <AmountQuestions months={[estimate]} />
-          <Earnings estimate={estimate} />
-        </>
-      )}
-      {estimate.selfEmployedSeconds > 0 && <HoursMeter source={source} month={month} />}
       <RowCard>
         {!ruling && hasBegun && (
           <LinkRow
@@ -126,6 +126,13 @@ function MonthDetails({ month, source, ruling }: MonthToRule): ReactElement {
           onPress={() => openMonth(month)}
         />
       </RowCard>
+      {(estimate.earnings > 0 || estimate.paid > 0) && (
+        <>
+          <AmountQuestions months={[estimate]} />
+          <Earnings estimate={estimate} />
+        </>
+      )}
+      {estimate.selfEmployedSeconds > 0 && <HoursMeter source={source} month={month} />}
     </>
   );
 }
