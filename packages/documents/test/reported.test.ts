@@ -90,6 +90,23 @@ test('logging does the reporting rule’s action, and a refusal leaves nothing b
   expect(await t.dump()).toEqual(before);
 });
 
+test('the rule’s action follows a corrected date, and goes with a day’s last report', async () => {
+  const t = await reportedJanuary();
+  const daysDone = async () =>
+    (
+      await t.driver.execute(
+        "SELECT day FROM completions WHERE ruleId = 'report-wages' ORDER BY day",
+        [],
+      )
+    ).map(({ day }) => day);
+  const second = await t.keep('2027-02');
+  await t.log(second);
+  await t.run(editReportDetails, { ...DETAILS, id: second.id, reportedOn: '2027-03-01' });
+  expect(await daysDone()).toEqual(['2027-03-01', '2027-03-02']);
+  await t.run(deleteReport, t.kept.id);
+  expect(await daysDone()).toEqual(['2027-03-01']);
+});
+
 test('logging reports turns the benefit extras on without a preset', async () => {
   const t = await reportedJanuary();
   expect((await t.monthPay('2027-03')).isOnBenefits).toBe(true);

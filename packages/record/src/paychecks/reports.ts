@@ -7,14 +7,16 @@ import {
 } from '@wagelight/core/paychecks/reported';
 import { Refusal } from '@wagelight/core/refusal';
 import { checked } from '@wagelight/core/text';
-import { monthOf, type Month } from '@wagelight/core/time/calendar';
+import { monthOf, type Day, type Month } from '@wagelight/core/time/calendar';
 import type { Occasion } from '@wagelight/core/time/entered';
 import { formatMonth } from '@wagelight/core/time/format';
 import { todayAt } from '@wagelight/core/time/zone';
-import { noticeRuleDone } from '../measures/noticeRuleDone';
+import { forgetRuleDone, noticeRuleDone } from '../measures/noticeRuleDone';
 import type { Tx } from '../sql/database';
 import { insertRows } from '../sql/insertRows';
 import { readReport } from './readReports';
+
+const RULE = 'report-wages';
 
 function checkedDetails(input: ReportDetails, firstMonth: Month, at: Occasion): ReportDetails {
   const details = checked(reportDetailsSchema, input);
@@ -27,6 +29,16 @@ function checkedDetails(input: ReportDetails, firstMonth: Month, at: Occasion): 
     );
   }
   return details;
+}
+
+/** A mistaken entry must not go on quieting the reminder to report. */
+async function forgetUnlessReported(tx: Tx, day: Day): Promise<void> {
+  const other = await tx
+    .selectFrom('reports')
+    .select('id')
+    .where('reportedOn', '=', day)
+    .executeTakeFirst();
+  if (!other) await forgetRuleDone(tx, { ruleId: RULE, day });
 }
 
 /** Logs that wages were reported, and keeps the report. No command changes what is kept. */
@@ -48,7 +60,7 @@ export async function logReport(
       byPeriod: formatPlainCents(month.byPeriod),
     })),
   );
-  await noticeRuleDone(tx, { ruleId: 'report-wages', day: details.reportedOn }, at);
+  await noticeRuleDone(tx, { ruleId: RULE, day: details.reportedOn }, at);
 }
 
 export async function editReportDetails(
@@ -60,8 +72,14 @@ export async function editReportDetails(
   if (!report) throw new Refusal('That report has been deleted.');
   const details = checkedDetails(input, report.firstMonth, at);
   await tx.updateTable('reports').set(details).where('id', '=', id).execute();
+  if (details.reportedOn === report.reportedOn) return;
+  await forgetUnlessReported(tx, report.reportedOn);
+  await noticeRuleDone(tx, { ruleId: RULE, day: details.reportedOn }, at);
 }
 
 export async function deleteReport(tx: Tx, id: Id): Promise<void> {
+  const report = await readReport(tx, id);
+  if (!report) return;
   await tx.deleteFrom('reports').where('id', '=', id).execute();
+  await forgetUnlessReported(tx, report.reportedOn);
 }
