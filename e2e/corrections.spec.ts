@@ -24,17 +24,24 @@ test('Friday’s forgotten Stop is fixed on Monday with two taps and a time', as
   openApp,
 }) => {
   const phone = await openApp({
-    scenario: record(sitting(HARBOR, ['2027-01-08 13:00', null])),
+    scenario: {
+      ...record(sitting(HARBOR, ['2027-01-08 13:00', null])),
+      threshold: { preset: 'trial-work' },
+    },
     now: '2027-01-08 14:00',
     notificationPermission: 'allowed',
   });
   await expect
-    .poll(async () => (await phone.notifications()).pending[0])
+    .poll(async () =>
+      (await phone.notifications()).pending.find(({ id }) => id === 'still-working'),
+    )
     .toMatchObject({ title: 'Still working?', at: Date.parse(iso('2027-01-09 01:00')) });
   await phone.relaunch({ at: '2027-01-11 09:00' });
   await expect(heading(page, 'Still working?')).toBeVisible();
   await expect(elapsed(page)).toHaveText('68:00:00');
   await expectAccessible(page);
+  await openTab(page, 'Timer');
+  await expect(words(page, /You crossed it/)).toBeVisible();
 
   await tap(page, 'No, I finished');
   await expect(field(page, 'End date')).toHaveValue('2027-01-08');
@@ -44,6 +51,8 @@ test('Friday’s forgotten Stop is fixed on Monday with two taps and a time', as
   await save(page, 'Stop the clock');
 
   await expect(heading(page, 'Still working?')).toBeHidden();
+  await expect(button(page, /\$80.00 of \$1,270/)).toBeVisible();
+  await expect(words(page, /You crossed it/)).toBeHidden();
   expect(await phone.rows('SELECT day, seconds FROM slices')).toEqual([
     { day: '2027-01-08', seconds: 4 * 3600 },
   ]);

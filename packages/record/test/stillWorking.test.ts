@@ -43,3 +43,15 @@ test.each([
     expect((await alerts(t))[0]).toEqual(['Still on a break?', at(asked)]);
   },
 );
+
+test('finishing where a break began is no change by hand, and ends an open note there', async () => {
+  const t = await editRecord({ now: '2027-01-12 17:00' });
+  const running = await t.clocked(['09:00', null]);
+  const note = { id: 'n', text: 'Open', start: at('16:00'), end: null, isPrivate: false };
+  await running.edit('note', { note });
+  await t.run(setOnBreak, true);
+  t.setTime('2027-01-15 09:00');
+  await t.fix({ kind: 'stop', chosen: { end: at('17:00') } });
+  const end = at('17:00');
+  expect(await running.read()).toMatchObject({ end, byHand: false, notes: [{ end }] });
+});
