@@ -174,7 +174,10 @@ test('a second past 80 hours makes the ninth month, and the SGA amount is offere
   await expect(row(page, 'Threshold, $1,770')).toBeVisible();
 });
 
-test('a year with no published amount asks for one', async ({ page, openApp }) => {
+test('a year with no published amount asks for one, which can be corrected', async ({
+  page,
+  openApp,
+}) => {
   await openApp({
     scenario: {
       clients: [client('Elm Care', '86', { kind: 'employee' })],
@@ -186,7 +189,12 @@ test('a year with no published amount asks for one', async ({ page, openApp }) =
   await tap(page, /^Trial months/);
   await expect(row(page, 'May 2018. Check.')).toContainText('The amount for 2018 is not known');
   await tap(page, 'Enter the 2018 amount');
+  await fill(page, { 'Monthly amount for 2018': '$870' });
+  await tap(page, 'Save');
+  await row(page, 'May 2018. May not count.').click();
+  await tap(page, /^Correct the 2018 amount/);
   await fill(page, { 'Monthly amount for 2018': '$850' });
   await tap(page, 'Save');
+  await tap(page, 'Back');
   await expect(row(page, 'May 2018. May count.')).toContainText('more than $850');
 });

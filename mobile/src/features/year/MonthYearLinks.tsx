@@ -1,6 +1,7 @@
 import { monthOf, yearOf, type Month } from '@wagelight/core/time/calendar';
-import { ledgerOf } from '@wagelight/core/trial/ledger';
+import { ledgerOf, type LedgerSource } from '@wagelight/core/trial/ledger';
 import { countWords } from '@wagelight/core/trial/words';
+import { readLedger } from '@wagelight/record/trial/readLedger';
 import { readTrialGlance, type TrialGlance } from '@wagelight/record/trial/readTrial';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -15,17 +16,23 @@ import { Loaded } from '../../ui/Loaded';
 import { HoursMeter } from './trial/HoursMeter';
 import { NineNotice } from './trial/NineNotice';
 
-function Links({ year, trial }: { year: number; trial: TrialGlance | null }): ReactElement {
+interface LinksProps {
+  year: number;
+  trial: TrialGlance | null;
+  counted: LedgerSource | null;
+}
+
+function Links({ year, trial, counted }: LinksProps): ReactElement {
   const navigation = useAppNavigation();
   const openLedger = (): void => navigation.navigate('TrialMonths');
   const { hint, ninth } = useLive(now => {
-    if (!trial?.ledger) return { hint: 'Keep count of your nine', ninth: null };
-    const ledger = ledgerOf(trial.ledger, now);
+    if (!counted) return { hint: 'Keep count of your nine', ninth: null };
+    const ledger = ledgerOf(counted, now);
     return { hint: countWords(ledger), ninth: ledger.ninth };
   });
   const isInTrial =
     trial !== null &&
-    trial.month >= (trial.ledger?.firstMonth ?? trial.month) &&
+    trial.month >= (counted?.firstMonth ?? trial.month) &&
     trial.month <= (ninth ?? trial.month);
   return (
     <>
@@ -49,9 +56,16 @@ function Links({ year, trial }: { year: number; trial: TrialGlance | null }): Re
 }
 
 export function MonthYearLinks({ month }: { month: Month }): ReactNode {
+  const thisMonth = monthOf(useToday());
+  // Read apart, so that stepping through the months does not count them all again.
+  const ledgerQuery = useRecordQuery(readLedger, thisMonth);
   return (
-    <Loaded query={useRecordQuery(readTrialGlance, month, monthOf(useToday()))}>
-      {trial => <Links year={yearOf(month)} trial={trial} />}
+    <Loaded query={useRecordQuery(readTrialGlance, month, thisMonth)}>
+      {trial => (
+        <Loaded query={ledgerQuery}>
+          {counted => <Links year={yearOf(month)} trial={trial} counted={counted} />}
+        </Loaded>
+      )}
     </Loaded>
   );
 }

@@ -26,6 +26,10 @@ const selectRulings = prepared(db => db.selectFrom('trialRulings').selectAll().o
 const earlier = (a: string, b: string): string => (a < b ? a : b);
 const later = (a: string, b: string): string => (a > b ? a : b);
 
+export async function isCounting(db: Db): Promise<boolean> {
+  return (await selectTrial(db, {})).length > 0;
+}
+
 export async function readRulings(db: Db): Promise<Ruling[]> {
   return (await selectRulings(db, {})).map(row => ({ ...row, counts: row.counts === 1 }));
 }

@@ -9,21 +9,19 @@ import { readThresholdSetup } from '../month/readThresholdSetup';
 import type { Db } from '../sql/database';
 import { prepared } from '../sql/prepared';
 import { readClients } from '../work/readClients';
-import { readLedger, readRulings, readTrialSource } from './readLedger';
+import { isCounting, readLedger, readRulings, readTrialSource } from './readLedger';
 
-interface Counted {
+export interface Trial {
   history: ThresholdHistory;
   /** Null until the user gives a first month. */
   ledger: LedgerSource | null;
-}
-
-export interface Trial extends Counted {
   clients: Client[];
   /** The first month with any work or pay, or else this one. */
   firstRecorded: Month;
 }
 
-export interface TrialGlance extends Counted {
+export interface TrialGlance {
+  history: ThresholdHistory;
   month: Month;
   source: TrialSource;
 }
@@ -58,9 +56,9 @@ export async function readTrialGlance(
   thisMonth: Month,
 ): Promise<TrialGlance | null> {
   const history = await readThresholdHistory(db);
-  const ledger = await readLedger(db, thisMonth);
-  if (!ledger && ![month, thisMonth].some(each => thresholdIn(history, each)?.preset)) return null;
-  return { history, ledger, month, source: await readTrialSource(db, monthRange(month)) };
+  const hasPreset = [month, thisMonth].some(each => thresholdIn(history, each)?.preset);
+  if (!hasPreset && !(await isCounting(db))) return null;
+  return { history, month, source: await readTrialSource(db, monthRange(month)) };
 }
 
 export async function readMonthToRule(db: Db, month: Month): Promise<MonthToRule> {

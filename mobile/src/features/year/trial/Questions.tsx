@@ -13,17 +13,16 @@ const KINDS: { kind: ClientKind; label: string; noun: string }[] = [
   { kind: 'self-employed', label: 'Customer', noun: 'a customer' },
 ];
 
-/** Asks about each client that is not yet marked. */
+/** Asks about each client that is not yet marked, one at a time. */
 export function KindQuestions({ clients }: { clients: Client[] }): ReactNode {
   const run = useRun();
-  return clients
-    .filter(client => client.kind === null)
-    .map(client => (
+  const client = clients.find(({ kind }) => kind === null);
+  return (
+    client && (
       <Notice
-        key={client.id}
         tone="primary"
         title={`Is ${client.name} an employer or a customer?`}
-        message="An employer has you on its payroll. A customer pays you as someone who is self-employed. Until you say, these hours go toward the 80 a month."
+        message="An employer has you on its payroll. For a customer you are self-employed, and more than 80 hours of that may use a trial month. Until you say, these hours are taken as self-employed."
         actions={KINDS.map(({ kind, label, noun }) => ({
           label,
           spoken: `${label}: ${client.name}`,
@@ -37,7 +36,8 @@ export function KindQuestions({ clients }: { clients: Client[] }): ReactNode {
           },
         }))}
       />
-    ));
+    )
+  );
 }
 
 /** Asks for the amount of each of these months' years that the app has none for. */

@@ -7,6 +7,7 @@ import { explainMonth, verdictWords } from '@wagelight/core/trial/words';
 import { readMonthToRule, type MonthToRule } from '@wagelight/record/trial/readTrial';
 import { removeRuling, setRuling } from '@wagelight/record/trial/writeTrial';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useRecordQuery } from '../../../data/useRecordQuery';
@@ -125,6 +126,19 @@ function MonthDetails({ month, source, ruling }: MonthToRule): ReactElement {
           hint="Its totals and paychecks"
           onPress={() => openMonth(month)}
         />
+        {estimate.figure.source === null && (
+          <LinkRow
+            icon={Gauge}
+            title={`Correct the ${estimate.figure.year} amount`}
+            hint="You entered it yourself"
+            onPress={() =>
+              navigation.navigate('PresetAmount', {
+                preset: 'trial-work',
+                year: estimate.figure.year,
+              })
+            }
+          />
+        )}
       </RowCard>
       {(estimate.earnings > 0 || estimate.paid > 0) && (
         <>
