@@ -14,7 +14,7 @@ const ROWS_PER_STEP = 2000;
 /** Cutting a sitting into days takes about as long as inserting this many rows. */
 const ROWS_PER_SITTING = 8;
 
-export interface RestoreInput {
+interface RestoreInput {
   snapshot: ParsedSnapshot;
   /** Hears the share that is done, up to 1. */
   onProgress?: (share: number) => void;

@@ -4,7 +4,7 @@ import { isIdColumn } from './columnRules';
 import { onlyRow } from './onlyRow';
 import type { Table } from './schema';
 
-export interface Tally {
+interface Tally {
   count: number;
   checksum: number;
 }
