@@ -81,6 +81,7 @@ function ThresholdCard({ watch, client, onEdit }: Watched & { onEdit: () => void
         </Tappable>
         <Column gap="xs" style={styles.body}>
           <ThresholdBar progress={progress} />
+          <PaycheckWarnings month={monthOf(watch.work.range.from)} />
           <Column>
             <StandingLine progress={progress} />
             {progress.gross < progress.amount && <HoursLeft watch={watch} client={client} />}
@@ -121,7 +122,6 @@ export function TimerThreshold({ client }: { client: Client }): ReactNode {
     <>
       <ThresholdCard watch={query.data.watch} client={client} onEdit={edit} />
       <MissingFigure threshold={query.data.watch.threshold} year={yearOf(month)} />
-      <PaycheckWarnings month={month} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Loaded } from '../../ui/Loaded';
 import { TabPage } from '../../ui/TabPage';
 import { CopyBanner } from '../backup/CopyBanner';
 import { RestoreOffer } from '../backup/RestoreOffer';
+import { MissedReminders } from '../measures/MissedReminders';
 import { OvertimeOffer } from '../payRules/OvertimeOffer';
 import { StillWorking } from '../sitting/StillWorking';
 import { TodaySittings } from '../sitting/TodaySittings';
@@ -33,6 +34,7 @@ export function TodayScreen(): ReactElement {
             <StillWorking />
             {today.clock ? <QuickClock clock={today.clock} /> : <Welcome />}
             <OvertimeOffer work={today.work} />
+            <MissedReminders />
             <RestoreOffer />
             <CopyBanner />
             {today.hasSittings && (
