@@ -48,6 +48,11 @@ body,
   padding: 54px 0 34px !important;
 }
 
+/* A field of several lines grows with its text, as on iOS. */
+textarea {
+  field-sizing: content;
+}
+
 .notice {
   margin: auto;
   padding: 32px;
