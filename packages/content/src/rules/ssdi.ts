@@ -22,7 +22,7 @@ export const SSDI_RULES: readonly Rule[] = [
     group: 'ssdi',
     title: 'Trial work period',
     sentence:
-      'Social Security disability insurance gives you nine trial months to test working, together or spread out, and the trial is over once nine fall within any 60 months in a row.',
+      'You get nine trial work months on Social Security disability insurance, together or spread out, and the trial is over once nine fall within any 60 months in a row.',
     keyword: 'trial',
     sources: [SOURCES.yearlyNotice, SOURCES.trialWorkPage],
     action: {
@@ -130,7 +130,7 @@ export const SSDI_RULES: readonly Rule[] = [
     group: 'ssdi',
     title: 'Grace period',
     sentence:
-      'After your trial work period you still get your disability benefit for the first month that Social Security counts as substantial work and for the two months that follow, whatever you earn in those two.',
+      'You are still paid for the first month after your trial that Social Security counts as substantial work and for the next two months, whatever you earn in those two.',
     keyword: 'paid',
     sources: [SOURCES.graceRule],
   },
@@ -148,8 +148,8 @@ export const SSDI_RULES: readonly Rule[] = [
     group: 'ssdi',
     title: 'Disability work costs',
     sentence:
-      'What you pay without being paid back for things you need to work because of your disability comes off your earnings when Social Security tests for substantial work, but not when it counts trial work months.',
-    keyword: 'disability',
+      'Social Security’s test for substantial work subtracts the work costs that come from your disability, if you pay them and are not paid back, but those costs never stop a trial month from counting.',
+    keyword: 'costs',
     sources: [SOURCES.workCostsRule, SOURCES.workCostsManual],
     action: {
       label: 'Put away receipts for work costs',

@@ -58,7 +58,7 @@ export const SSI_RULES: readonly Rule[] = [
     group: 'ssi',
     title: 'How much of wages counts',
     sentence:
-      'Supplemental Security Income (SSI) counts only part of a month’s wages, which is half of what is left after taking off any of a $20 allowance not used on other income, then $65, then work costs that come from your disability.',
+      'Supplemental Security Income (SSI) counts only part of a month’s wages; it takes off any of a $20 allowance not used on other income, then $65, then disability work costs, and counts half of the rest.',
     keyword: 'half',
     sources: [SOURCES.ssiExclusionsRule],
   },
