@@ -61,7 +61,7 @@ test('Today names a reminder, a tap opens its rule, and a prompted completion le
     notification: 'reminder-report-wages-2027-02-03',
   });
   await tap(page, WAGES_DONE);
-  await expect(words(page, /^After a reminder$/)).toBeVisible();
+  await expect(words(page, /^After a reminder was due$/)).toBeVisible();
   expect((await pending(phone))[0]).toMatchObject({
     body: OWN_WORDS,
     at: Date.parse(iso('2027-03-03 09:00')),
@@ -75,7 +75,25 @@ test('Today names a reminder, a tap opens its rule, and a prompted completion le
   await tap(page, 'Undo Feb 3, 2027');
   await tap(page, 'Undo it');
   await tap(page, 'Back');
-  await expect(button(page, /Not marked done for Feb 3/)).toBeVisible();
+  await expect(words(page, 'Not marked done for Feb 3')).toBeVisible();
+});
+
+test('someone who is always early skips each reminder, and it fades', async ({ openApp, page }) => {
+  const phone = await openApp({ ...withWageReminder(), now: '2027-02-01 10:00' });
+  await openTab(page, 'Measures');
+  await option(page, 'SSI').click();
+  await tap(page, WAGES_DONE);
+  await expect(words(page, 'Last done Feb 1, 2027')).toBeVisible();
+  expect(await comingTimes(phone, 1)).toEqual([iso('2027-02-03 09:00')]);
+  await tap(page, /^Skip the Feb 3 reminder/);
+  await expect(button(page, /^Mar 3 · “Send my wages in”/)).toBeVisible();
+  await expect.poll(() => comingTimes(phone, 1)).toEqual([iso('2027-03-03 09:00')]);
+
+  await phone.setTime('2027-03-01 10:00');
+  expect((await phone.notifications()).delivered).toEqual([]);
+  await tap(page, WAGES_DONE);
+  await expect(button(page, /^Mar 3 · “wages”/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a faded reminder sends nothing, and a missed date offers it back', async ({

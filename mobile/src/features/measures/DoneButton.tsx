@@ -1,5 +1,5 @@
-import type { Level } from '@wagelight/core/measures/measure';
-import { actionOf, type Rule } from '@wagelight/core/measures/rule';
+import { SILENT, type Level, type Measure } from '@wagelight/core/measures/measure';
+import { actionOf } from '@wagelight/core/measures/rule';
 import { markDone, undoCompletion, type Marked } from '@wagelight/record/measures/completions';
 import type { ReactElement } from 'react';
 import { useRun } from '../../data/useRun';
@@ -13,24 +13,27 @@ const NOW_READS: Record<Level, string> = {
   3: 'This reminder will no longer be sent.',
 };
 
-function describe({ verdict, level }: Marked): string {
+function describe(before: Measure, { verdict, level }: Marked): string {
+  if (before.level === SILENT) return 'Done.';
   return {
     unprompted: `Done on your own. ${NOW_READS[level]}`,
-    prompted: 'Done. A reminder came first, so it stays the same.',
+    prompted: 'Done. A reminder had come due, so it stays the same.',
     duplicate: 'Done. Today’s report was already counted.',
   }[verdict];
 }
 
-export function DoneButton({
-  rule,
-  fill,
-}: { rule: Rule } & Pick<ButtonProps, 'fill'>): ReactElement {
+export interface DoneButtonProps extends Pick<ButtonProps, 'fill'> {
+  measure: Measure;
+}
+
+export function DoneButton({ measure, fill }: DoneButtonProps): ReactElement {
+  const { rule } = measure;
   const run = useRun();
   const mark = async (): Promise<void> => {
     const marked = await run(markDone, rule.id);
     showToast({
       tone: 'success',
-      message: describe(marked),
+      message: describe(measure, marked),
       action: { label: 'Undo', onPress: () => run(undoCompletion, marked.id) },
     });
   };

@@ -11,7 +11,7 @@ import { Section } from '../../ui/Section';
 
 const VERDICTS = {
   unprompted: 'On your own',
-  prompted: 'After a reminder',
+  prompted: 'After a reminder was due',
   duplicate: 'Already counted that day',
 };
 
@@ -19,7 +19,7 @@ function describe({ verdict, how, isSetAside }: ListedCompletion): string {
   return [
     VERDICTS[verdict],
     how === 'seen' && 'from a report you logged',
-    isSetAside === 1 && 'before this round',
+    isSetAside === 1 && 'before a fresh start',
   ]
     .filter(Boolean)
     .join(', ');

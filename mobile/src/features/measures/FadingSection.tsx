@@ -27,7 +27,7 @@ export function FadingSection({ measure }: { measure: Measure }): ReactElement {
   return (
     <Section
       title="How it fades"
-      note="Each time you do this before a reminder comes, the reminder gets one step shorter."
+      note="Do this with no reminder since your last time, and the reminder gets one step shorter."
     >
       <RowCard>
         <LevelRail level={measure.level} />

@@ -2,7 +2,7 @@ import { RULE_GROUPS } from '@wagelight/content/rules/groups';
 import type { RuleGroupId } from '@wagelight/core/measures/rule';
 import { readMeasures } from '@wagelight/record/measures/readMeasures';
 import { useState, type ReactElement } from 'react';
-import { FlatList, type ScrollViewProps } from 'react-native';
+import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { CONTENT_STYLE } from '../../ui/Body';
@@ -39,7 +39,7 @@ export function MeasuresScreen(): ReactElement {
           <RuleCard measure={item} opensGroup={item.rule.group !== shown[index - 1]?.rule.group} />
         )}
         ListHeaderComponent={
-          <Column gap="md">
+          <Column gap="md" style={styles.header}>
             <Row wrap gap="xs" role="radiogroup" aria-label="Rules to show">
               {[{ id: null, label: 'All' }, ...RULE_GROUPS].map(({ id, label }) => (
                 <Chip
@@ -62,8 +62,14 @@ export function MeasuresScreen(): ReactElement {
         renderScrollComponent={keyboardAwareScroller}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={styles.content}
       />
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each card holds the space below it, since the list loses its place in a gap.
+  content: { ...CONTENT_STYLE, gap: 0 },
+  header: { paddingBottom: CONTENT_STYLE.gap },
+});

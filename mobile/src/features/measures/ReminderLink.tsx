@@ -1,9 +1,4 @@
-import {
-  missedDay,
-  nextTurn,
-  reminderWording,
-  type Measure,
-} from '@wagelight/core/measures/measure';
+import { nextTurn, reminderWording, type Measure } from '@wagelight/core/measures/measure';
 import type { Turn } from '@wagelight/core/measures/schedule';
 import { formatDay } from '@wagelight/core/time/format';
 import { RADIUS, SPACE } from '@wagelight/theme/metrics';
@@ -15,7 +10,6 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLiveWords } from '../../store/useLive';
 import { Icon } from '../../ui/Icon';
-import { Column } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 
@@ -29,33 +23,19 @@ function summarize(measure: Measure, next: Turn | null): string {
 /** The next reminder in brief. It opens the rule's page. */
 export function ReminderLink({ measure }: { measure: Measure }): ReactElement {
   const navigation = useAppNavigation();
-  const { next, missed } = useLiveWords(at => ({
-    next: nextTurn(measure, at),
-    missed: missedDay(measure, at),
-  }));
+  const next = useLiveWords(at => nextTurn(measure, at));
   const summary = summarize(measure, next);
-  const note =
-    missed === null ? measure.rule.action?.label : `Not marked done for ${formatDay(missed)}`;
 
   return (
     <Tappable
-      aria-label={[summary, note, `reminder settings for ${measure.rule.title}`]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={`${summary}, reminder settings for ${measure.rule.title}`}
       onPress={() => navigation.navigate('Rule', { ruleId: measure.rule.id })}
       style={styles.link}
     >
       <Icon icon={next ? BellRing : Bell} size="small" ink="primary" />
-      <Column style={styles.words}>
-        <Text variant="small" weight="bold" ink="primary" numberOfLines={2}>
-          {summary}
-        </Text>
-        {note !== undefined && (
-          <Text variant="small" ink={missed === null ? 'muted' : 'warning'}>
-            {note}
-          </Text>
-        )}
-      </Column>
+      <Text variant="small" weight="bold" ink="primary" numberOfLines={2} grow>
+        {summary}
+      </Text>
       <Icon icon={ChevronRight} size="small" ink="muted" />
     </Tappable>
   );
@@ -63,12 +43,9 @@ export function ReminderLink({ measure }: { measure: Measure }): ReactElement {
 
 const styles = StyleSheet.create({
   link: {
-    flexGrow: 1,
-    flexBasis: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
     borderRadius: RADIUS.sm,
   },
-  words: { flex: 1 },
 });

@@ -16,6 +16,7 @@ import { InfoRow, LinkRow, SwitchRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { NotificationTrouble } from '../settings/NotificationTrouble';
+import { SkipOffer } from './SkipOffer';
 
 function Preview({ measure }: { measure: Measure }): ReactElement {
   const wording = reminderWording(measure);
@@ -87,6 +88,7 @@ export function ReminderSection({ measure }: { measure: Measure }): ReactElement
       </RowCard>
       {isOn && <NotificationTrouble isAlertOn />}
       <Preview measure={measure} />
+      <SkipOffer measure={measure} />
     </Section>
   );
 }

@@ -4,12 +4,13 @@ import { SPACE } from '@wagelight/theme/metrics';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { DoneButton } from './DoneButton';
+import { ActionRow } from './ActionRow';
 import { OwnWordsField } from './OwnWordsField';
 import { ReminderLink } from './ReminderLink';
 import { RuleSentence } from './RuleSentence';
+import { SkipOffer } from './SkipOffer';
 
 interface RuleCardProps {
   measure: Measure;
@@ -23,9 +24,10 @@ export const RuleCard = memo(function RuleCard({
   opensGroup,
 }: RuleCardProps): ReactElement {
   const { rule } = measure;
+  const isOn = measure.onSince !== null;
   const group = opensGroup ? RULE_GROUPS.find(({ id }) => id === rule.group) : undefined;
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.cell}>
       {group && (
         <Column style={styles.group}>
           <Text weight="bold" role="heading">
@@ -42,17 +44,15 @@ export const RuleCard = memo(function RuleCard({
         </Text>
         <RuleSentence measure={measure} />
         <OwnWordsField measure={measure} aria-label={`In your words, ${rule.title}`} />
-        <Row wrap>
-          <ReminderLink measure={measure} />
-          {(rule.action !== undefined || measure.onSince !== null) && (
-            <DoneButton rule={rule} fill="tinted" />
-          )}
-        </Row>
+        {(rule.action !== undefined || isOn) && <ActionRow measure={measure} fill="tinted" />}
+        <ReminderLink measure={measure} />
+        {isOn && <SkipOffer measure={measure} />}
       </Card>
     </Column>
   );
 });
 
 const styles = StyleSheet.create({
+  cell: { paddingBottom: SPACE.md },
   group: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs },
 });

@@ -1,3 +1,4 @@
+import { findRule } from '@wagelight/content/rules/rules';
 import { readRuleDetails, type RuleDetails } from '@wagelight/record/measures/readRuleDetails';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
@@ -8,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Loaded } from '../../ui/Loaded';
 import { Page } from '../../ui/Page';
 import { Placeholder } from '../../ui/Placeholder';
-import { DoneButton } from './DoneButton';
+import { ActionRow } from './ActionRow';
 import { DoneList } from './DoneList';
 import { FadingSection } from './FadingSection';
 import { MissedReminders } from './MissedReminders';
@@ -51,9 +52,12 @@ function Details({ measure, completions }: RuleDetails): ReactElement {
 
 function RulePage({ ruleId }: { ruleId: string }): ReactElement {
   const query = useRecordQuery(readRuleDetails, ruleId);
-  const rule = query.data?.measure.rule;
+  const measure = query.data?.measure;
   return (
-    <Page title={rule?.title ?? 'Rule'} footer={rule && <DoneButton rule={rule} />}>
+    <Page
+      title={findRule(ruleId)?.title ?? 'Rule'}
+      footer={measure && <ActionRow measure={measure} />}
+    >
       <Loaded query={query}>
         {details => (details ? <Details {...details} /> : <UnknownRule />)}
       </Loaded>

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
-import { daysBetween, type Day } from '../time/calendar';
+import type { Day } from '../time/calendar';
 import type { Instant, Span, Zone } from '../time/instant';
-import { turnsAfter, turnsUpTo, type Schedule, type Turn } from './schedule';
+import { turnsAfter, type Schedule } from './schedule';
 
 /** One time that a rule's action was done. */
 export interface Completion {
@@ -20,32 +20,22 @@ export interface ReminderSpan extends Span {
   schedule: Schedule;
 }
 
-/** Done in this last share of the wait, an action belongs to the coming turn, not the past one. */
-const EARLY_SHARE = 1 / 4;
-
-/** Whether doing the action on `day` took care of `turn`, early or late. */
-export function settles(day: Day, turn: Turn, schedule: Schedule, zone: Zone): boolean {
-  const [, before = turn] = turnsUpTo(schedule, { now: turn.at, zone });
-  return daysBetween(day, turn.day) <= daysBetween(before.day, turn.day) * EARLY_SHARE;
-}
-
 function wasPrompted(
-  { day, at, zone }: Completion,
+  { at, zone }: Completion,
   previous: Completion | undefined,
   { start, end, schedule }: ReminderSpan,
 ): boolean {
   const from = Math.max(start, previous?.at ?? start);
   const until = Math.min(at, end ?? at);
   if (from >= until) return false;
-  const [first, second] = turnsAfter(schedule, { now: from, zone });
-  if (!first || first.at > until) return false;
-  if (!previous || !second || second.at <= until) return true;
-  // A reminder is sent even when its turn was done early. It is no prompt for the next turn,
-  // or the reminders of someone who is always early would never fade.
-  return !(settles(previous.day, first, schedule, zone) && settles(day, second, schedule, zone));
+  const [first] = turnsAfter(schedule, { now: from, zone });
+  return first !== undefined && first.at <= until;
 }
 
-/** Judges completions, given oldest first and in whole days, by what had come due before each. */
+/**
+ * A completion is unprompted if no reminder has come due since the one before it.
+ * Give them oldest first, and in whole days.
+ */
 export function judge<Done extends Completion>(
   completions: readonly Done[],
   spans: readonly ReminderSpan[],

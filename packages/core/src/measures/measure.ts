@@ -1,8 +1,7 @@
 import { textField } from '../text';
-import type { Day } from '../time/calendar';
-import type { Instant, Moment } from '../time/instant';
+import { daysBetween, UTC_DAY, type Day } from '../time/calendar';
+import type { Instant, Moment, Zone } from '../time/instant';
 import { firstClause } from './clause';
-import { settles } from './completions';
 import { keywordOf } from './keyword';
 import type { Rule } from './rule';
 import { turnsAfter, turnsUpTo, type Schedule, type Turn } from './schedule';
@@ -22,7 +21,7 @@ export interface Measure {
   /** The sentence that the user knew, if an update has changed it since. */
   formerSentence: string | null;
   schedule: Schedule;
-  /** Since when the reminder has been on with this schedule. Null while it is off. */
+  /** Null while the reminder is off. After a skip it is on again from the skipped turn. */
   onSince: Instant | null;
   level: Level;
   lastDoneOn: Day | null;
@@ -50,18 +49,43 @@ export function reminderWording(measure: Measure): string | null {
   }
 }
 
-/** Null while the reminder is off. */
-export function nextTurn({ schedule, onSince }: Measure, moment: Moment): Turn | null {
-  if (onSince === null) return null;
-  const [next] = turnsAfter(schedule, moment);
+/** The turns still to come due, soonest first. There are none while the reminder is off. */
+export function* comingTurns(
+  { schedule, onSince }: Measure,
+  moment: Moment,
+): Generator<Turn, void> {
+  if (onSince === null) return;
+  for (const turn of turnsAfter(schedule, moment)) {
+    // Not every turn before `onSince`, or a clock that was set back would silence the reminder.
+    const isSkipped = turn.at <= onSince && onSince - turn.at < UTC_DAY;
+    if (!isSkipped) yield turn;
+  }
+}
+
+export function nextTurn(measure: Measure, moment: Moment): Turn | null {
+  const [next] = comingTurns(measure, moment);
   return next ?? null;
 }
 
+/** Done in this last share of the wait, an action belongs to the coming turn, not the past one. */
+const EARLY_SHARE = 1 / 4;
+
+function isDoneFor(turn: Turn, { schedule, lastDoneOn }: Measure, zone: Zone): boolean {
+  if (lastDoneOn === null) return false;
+  const [, before = turn] = turnsUpTo(schedule, { now: turn.at, zone });
+  return daysBetween(lastDoneOn, turn.day) <= daysBetween(before.day, turn.day) * EARLY_SHARE;
+}
+
+/** The next reminder, if the action was done shortly before it. Only the user can say to skip it. */
+export function skippableTurn(measure: Measure, moment: Moment): Turn | null {
+  const next = measure.level === SILENT ? null : nextTurn(measure, moment);
+  return next && isDoneFor(next, measure, moment.zone) ? next : null;
+}
+
 /** The latest date that came while the reminder was on, if the action is still not done for it. */
-export function missedDay({ schedule, onSince, lastDoneOn }: Measure, moment: Moment): Day | null {
-  if (onSince === null) return null;
-  const [latest] = turnsUpTo(schedule, moment);
-  if (!latest || latest.at <= onSince) return null;
-  const isDone = lastDoneOn !== null && settles(lastDoneOn, latest, schedule, moment.zone);
-  return isDone ? null : latest.day;
+export function missedDay(measure: Measure, moment: Moment): Day | null {
+  if (measure.onSince === null) return null;
+  const [latest] = turnsUpTo(measure.schedule, moment);
+  if (!latest || latest.at <= measure.onSince) return null;
+  return isDoneFor(latest, measure, moment.zone) ? null : latest.day;
 }

@@ -3,9 +3,8 @@ import type { PlannedNotification } from '../notifications/planned';
 import { PENDING_LIMIT } from '../notifications/schedule';
 import type { Moment } from '../time/instant';
 import type { Upcoming } from '../today/sentence';
-import { nextTurn, reminderWording, type Measure } from './measure';
+import { comingTurns, nextTurn, reminderWording, type Measure } from './measure';
 import { actionOf } from './rule';
-import { turnsAfter } from './schedule';
 
 /** It names no rule, so that a reminder faded to a keyword shows only that. */
 const REMINDER_TITLE = 'Reminder';
@@ -16,12 +15,12 @@ const PLACES = PENDING_LIMIT - 8;
 /** Each reminder gets this many places before any gets more: a year of a quarterly one. */
 const ASSURED_TURNS = 4;
 
-/** The reminders to send if nothing more is done. A turn that was done early is still sent. */
+/** The reminders to send if nothing more is done. */
 export function planReminders(measures: readonly Measure[], moment: Moment): PlannedNotification[] {
   const queues = measures.flatMap(measure => {
-    const body = measure.onSince === null ? null : reminderWording(measure);
+    const body = reminderWording(measure);
     if (body === null) return [];
-    const turns = turnsAfter(measure.schedule, moment);
+    const turns = comingTurns(measure, moment);
     const { done, value: next } = turns.next();
     return done ? [] : [{ ruleId: measure.rule.id, body, turns, next, taken: 0 }];
   });

@@ -2,8 +2,8 @@ import type { Fast } from '@wagelight/core/fasting/fast';
 import type { Instant } from '@wagelight/core/time/instant';
 import type { Db } from '../sql/database';
 import { prepared, type Slots } from '../sql/prepared';
+import { withUsableZone } from '../sql/withUsableZone';
 import { AFTER_EVERYTHING, type PageQuery, type PageStart } from './paging';
-import { withUsableZone } from './withUsableZone';
 
 const selectFasts = prepared((db, { before, limit }: Slots<PageStart>) =>
   db

@@ -3,8 +3,8 @@ import type { Id } from '@wagelight/core/id';
 import { sql } from 'kysely';
 import type { Db } from '../sql/database';
 import { prepared, type Slots } from '../sql/prepared';
+import { withUsableZone } from '../sql/withUsableZone';
 import { AFTER_EVERYTHING, type PageQuery, type PageStart } from './paging';
-import { withUsableZone } from './withUsableZone';
 
 const selectEntries = prepared((db, { before, id, limit }: Slots<PageStart & { id: Id }>) =>
   db

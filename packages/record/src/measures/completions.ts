@@ -3,12 +3,14 @@ import { judge, type Completion, type Verdict } from '@wagelight/core/measures/c
 import type { Level } from '@wagelight/core/measures/measure';
 import type { Day } from '@wagelight/core/time/calendar';
 import type { Moment } from '@wagelight/core/time/instant';
-import { offsetMinutes, todayAt, usableZone } from '@wagelight/core/time/zone';
+import { offsetMinutes, todayAt } from '@wagelight/core/time/zone';
 import { sql } from 'kysely';
 import { toBit } from '../sql/bit';
 import type { Tx } from '../sql/database';
+import { withUsableZone } from '../sql/withUsableZone';
 import { readMeasure } from './readMeasures';
 import { readReminderSpans } from './readReminders';
+import { cancelSkip } from './reminders';
 import { keepRule, requireRule } from './rules';
 
 /** Works out the verdicts from `day` on. Each depends on the completion before it. */
@@ -25,7 +27,7 @@ async function judgeFrom(tx: Tx, ruleId: string, day: Day): Promise<void> {
     .orderBy('at')
     .orderBy('id')
     .execute();
-  const completions = rows.map(row => ({ ...row, zone: usableZone(row.zone, row.offsetMinutes) }));
+  const completions = rows.map(withUsableZone);
 
   for (const { completion, verdict } of judge(completions, await readReminderSpans(tx, ruleId))) {
     if (completion.day < day || completion.verdict === verdict) continue;
@@ -83,10 +85,11 @@ export async function markDone(tx: Tx, ruleId: string, at: Moment): Promise<Mark
 export async function undoCompletion(tx: Tx, id: Id): Promise<void> {
   const undone = await tx
     .selectFrom('completions')
-    .select(['ruleId', 'day'])
+    .select(['ruleId', 'day', 'at'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!undone) return;
   await tx.deleteFrom('completions').where('id', '=', id).execute();
+  await cancelSkip(tx, undone.ruleId, { now: undone.at });
   await judgeFrom(tx, undone.ruleId, undone.day);
 }

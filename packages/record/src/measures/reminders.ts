@@ -1,5 +1,5 @@
 import { newId } from '@wagelight/core/id';
-import { SILENT } from '@wagelight/core/measures/measure';
+import { SILENT, skippableTurn } from '@wagelight/core/measures/measure';
 import { scheduleSchema, type Schedule } from '@wagelight/core/measures/schedule';
 import { checked } from '@wagelight/core/text';
 import type { Instant, Moment } from '@wagelight/core/time/instant';
@@ -22,11 +22,12 @@ async function beginSettings(
   tx: Tx,
   { ruleId, isOn, schedule }: Settings,
   now: Instant,
+  start = now,
 ): Promise<void> {
   await keepRule(tx, ruleId);
   await tx
     .updateTable('reminders')
-    .set({ end: sql<Instant>`max(start, ${now})` })
+    .set({ start: sql<Instant>`min(start, ${now})`, end: now })
     .where('ruleId', '=', ruleId)
     .where('end', 'is', null)
     .execute();
@@ -37,7 +38,7 @@ async function beginSettings(
     .values({
       id,
       ruleId,
-      start: now,
+      start,
       isOn: toBit(isOn),
       repeat: schedule.repeat,
       weekday: schedule.repeat === 'weekly' ? schedule.weekday : null,
@@ -86,4 +87,28 @@ export async function setSchedule(
   const schedule = checked(scheduleSchema, input.schedule);
   const { rule, onSince } = await readMeasure(tx, requireRule(input.ruleId));
   await beginSettings(tx, { ruleId: rule.id, isOn: onSince !== null, schedule }, now);
+}
+
+/** Pauses the reminder until its next turn has passed, if the action was done for that turn. */
+export async function skipReminder(tx: Tx, ruleId: string, at: Moment): Promise<void> {
+  const measure = await readMeasure(tx, requireRule(ruleId));
+  const turn = skippableTurn(measure, at);
+  if (!turn) return;
+  await beginSettings(tx, { ruleId, isOn: true, schedule: measure.schedule }, at.now, turn.at);
+}
+
+/** Takes back the skip of a turn that was still to come at `now`. */
+export async function cancelSkip(
+  tx: Tx,
+  ruleId: string,
+  { now }: Pick<Moment, 'now'>,
+): Promise<void> {
+  const pausedAt = sql`(SELECT max("end") FROM reminders WHERE ruleId = ${ruleId})`;
+  await tx
+    .updateTable('reminders')
+    .set({ start: sql<Instant>`min(start, coalesce(${pausedAt}, start))` })
+    .where('ruleId', '=', ruleId)
+    .where('end', 'is', null)
+    .where('start', '>', now)
+    .execute();
 }

@@ -6,7 +6,7 @@ import type { Span } from '@wagelight/core/time/instant';
 import type { TimeOfDay } from '@wagelight/core/time/zone';
 import type { Bit } from '../sql/bit';
 
-/** A reminder's settings for a stretch of time. Past ones tell what had come due. */
+/** A reminder's settings for a stretch of time. Only a turn inside one that is on comes due. */
 export interface ReminderRow extends Span, TimeOfDay {
   id: Id;
   ruleId: string;
