@@ -1,40 +1,15 @@
-import { HOUR, MINUTE, spanSeconds, type Instant, type Moment, type Span } from '../time/instant';
-import { dayOf, instantAt, startOfDay } from '../time/zone';
+import { HOUR, MINUTE, spanSeconds, type Instant, type Span } from '../time/instant';
 import { isClockSetBack } from '../work/clock';
-import type { Work } from '../work/pricing';
 import { breakStart, type Sitting } from '../work/sitting';
 import type { TimesPlan } from './picked';
 import { wholeMinute } from './stamps';
 import { isOverlong } from './stillWorking';
 
-const USUAL_SHIFT = 8 * HOUR;
+export const USUAL_SHIFT = 8 * HOUR;
 const USUAL_BREAK = 30 * MINUTE;
 
-function closed({ start, end }: Span, now: Instant): TimesPlan['shown'] {
+export function closed({ start, end }: Span, now: Instant): TimesPlan['shown'] {
   return { start, end: end ?? Math.max(start, now) };
-}
-
-/** Nine to five on an empty day, else an hour beside its work. `work` is that one day's. */
-export function planNewTime(work: Work, { now, zone }: Moment): TimesPlan {
-  const { running } = work;
-  const day = work.range.from;
-  const midnight = startOfDay(day, zone);
-  const taken: Span[] = [
-    ...work.pieces,
-    ...(running && dayOf(running.start, zone) <= day ? [running] : []),
-  ];
-  const nine = instantAt({ day, hour: 9, minute: 0 }, zone);
-  const first = wholeMinute(taken[0]?.start ?? now);
-  const last = wholeMinute(taken.at(-1)?.end ?? now);
-  const likely =
-    taken.length === 0
-      ? { start: nine, end: nine + USUAL_SHIFT }
-      : { start: last, end: last + HOUR };
-  const shown =
-    likely.end <= now && dayOf(likely.start, zone) === day
-      ? likely
-      : { start: Math.max(midnight, first - HOUR), end: Math.max(midnight, first) };
-  return { zone, shown, mayBeLastNight: true };
 }
 
 export function planSitting(sitting: Sitting, now: Instant): TimesPlan {

@@ -1,4 +1,4 @@
-import { planNewTime } from '@wagelight/core/editing/plans';
+import { planNewTime } from '@wagelight/core/editing/newTime';
 import type { Id } from '@wagelight/core/id';
 import { taskNameField } from '@wagelight/core/work/client';
 import {
