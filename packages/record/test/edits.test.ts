@@ -162,6 +162,31 @@ describe('changes of time', () => {
     await expect(day.edit('times', span('10:00', '10:00:40'))).rejects.toThrow('after the start');
   });
 
+  test.each([
+    ['the sitting', day => day.edit('times', span('09:00', '17:00'))],
+    ['its task', day => day.edit('part', { partStart: at('09:00'), ...span('09:00', '17:00') })],
+  ])('a late Stop, corrected on %s, leaves no note running past the end', async (_, correctEnd) => {
+    const t = await editRecord();
+    const day = await t.clocked(['09:00', '20:00']);
+    await day.note('Before', '10:00', '11:00');
+    await day.note('Left open', '16:00', '20:00');
+    await day.note('After', '19:00', '20:00');
+    await correctEnd(day);
+    expect((await day.read()).notes).toMatchObject([
+      span('10:00', '11:00'),
+      span('16:00', '17:00'),
+      span('19:00', '20:00'),
+    ]);
+  });
+
+  test('stopping earlier also ends a note that was itself stopped late', async () => {
+    const t = await editRecord();
+    const day = await t.clocked(['09:00', null]);
+    await day.note('Stopped late', '16:00', '19:59');
+    await t.fix({ kind: 'stop', chosen: { end: at('17:00') } });
+    expect((await day.read()).notes).toMatchObject([span('16:00', '17:00')]);
+  });
+
   test('a move never carries a note into the future', async () => {
     const day = await (await editRecord()).clocked(...DAY);
     await day.note('Late', '16:00', '16:30');

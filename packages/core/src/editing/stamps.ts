@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal';
 import { HOUR, MINUTE, type Instant, type Span } from '../time/instant';
-import { segmentAt, withSegments, type Segment, type Sitting } from '../work/sitting';
+import { notesCutAt, segmentAt, withSegments, type Segment, type Sitting } from '../work/sitting';
 
 const LONGEST_DAYS = 7;
 
@@ -53,10 +53,12 @@ export function retimed(sitting: Sitting, segments: readonly Segment[], now: Ins
   if (lengthOf(changed) > Math.max(LONGEST_DAYS * 24 * HOUR, lengthOf(sitting)))
     throw new Refusal(`A sitting can be at most ${LONGEST_DAYS} days long. Check the dates.`);
 
+  const end = changed.end ?? Infinity;
+  const notes = end < (sitting.end ?? Infinity) ? notesCutAt(changed.notes, end) : changed.notes;
   return {
     ...changed,
     byHand:
       sitting.byHand || stampsOf(changed.segments).join() !== stampsOf(sitting.segments).join(),
-    notes: changed.notes.map(note => ({ ...note, segmentId: segmentAt(changed, note.start).id })),
+    notes: notes.map(note => ({ ...note, segmentId: segmentAt(changed, note.start).id })),
   };
 }

@@ -1,7 +1,14 @@
 import { newId, type Id } from '../id';
 import { Refusal } from '../refusal';
 import { HOUR, type Instant, type Moment, type Span } from '../time/instant';
-import { breakStart, lastSegment, withSegments, type Segment, type Sitting } from './sitting';
+import {
+  breakStart,
+  lastSegment,
+  notesCutAt,
+  withSegments,
+  type Segment,
+  type Sitting,
+} from './sitting';
 
 /** The times that the user gives in place of a tap on Stop. */
 export interface ChosenTimes {
@@ -61,21 +68,17 @@ export function beginBreak(sitting: Sitting, now: Instant): Sitting {
   return withSegments(sitting, closedAt(sitting, now));
 }
 
-function stopped(
-  sitting: Sitting,
-  segments: Segment[],
-  noteEnd: (start: Instant) => Instant,
-): Sitting {
+function stopped(sitting: Sitting, segments: Segment[], now: Instant): Sitting {
   const notes = sitting.notes.map(note => ({
     ...note,
-    end: note.end ?? Math.max(note.start, noteEnd(note.start)),
+    end: note.end ?? Math.max(note.start, now),
   }));
   return withSegments({ ...sitting, notes, end: lastSegment({ segments }).end }, segments);
 }
 
 /** During a break, the sitting ends where the break began. Open notes end now. */
 export function stopNow(sitting: Sitting, now: Instant): Sitting {
-  return stopped(sitting, closedAt(sitting, now), () => now);
+  return stopped(sitting, closedAt(sitting, now), now);
 }
 
 export function shifted(sitting: Sitting, by: number): Sitting {
@@ -110,5 +113,5 @@ export function stopAt(
     .filter(segment => segment.start < end)
     .map(segment => ({ ...segment, end: Math.min(segment.end ?? end, end) }));
   const byHand = running.byHand || start !== running.start || end !== (breakStart(running) ?? now);
-  return stopped({ ...sitting, byHand }, segments, noteStart => (noteStart <= end ? end : now));
+  return stopped({ ...sitting, byHand, notes: notesCutAt(sitting.notes, end) }, segments, now);
 }

@@ -93,3 +93,10 @@ export function isWellFormed({ start, end, segments, notes }: Sitting): boolean 
     notes.every(note => segments.some(segment => segment.id === note.segmentId))
   );
 }
+
+/** For a sitting cut short by hand: a note under way at its new end ends there too. */
+export function notesCutAt(notes: readonly Note[], end: Instant): Note[] {
+  return notes.map(note =>
+    note.start <= end && (note.end ?? Infinity) > end ? { ...note, end } : note,
+  );
+}
