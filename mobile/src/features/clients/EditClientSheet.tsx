@@ -1,6 +1,7 @@
 import { formatAmount, formatPlainAmount } from '@wagelight/core/money/format';
-import { rateOn, withEntry } from '@wagelight/core/work/client';
-import { clientEditSchema, editedRate, type ClientEdit } from '@wagelight/core/work/clientEdit';
+import { formatDate } from '@wagelight/core/time/format';
+import { rateOn } from '@wagelight/core/work/client';
+import { clientEditSchema, rateChange, type ClientEdit } from '@wagelight/core/work/clientEdit';
 import { editClient } from '@wagelight/record/work/editClient';
 import type { ReactElement } from 'react';
 import { useRun } from '../../data/useRun';
@@ -11,6 +12,7 @@ import { FormChoice } from '../../ui/form/FormChoice';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { useSaveForm } from '../../ui/form/useSaveForm';
 import { DayBox } from '../../ui/form/WhenBoxes';
+import { Notice } from '../../ui/Notice';
 import type { Option } from '../../ui/Segments';
 import { MonthChanges } from './MonthChanges';
 
@@ -36,13 +38,13 @@ export function EditClientSheet({ route }: ScreenProps<'EditClient'>): ReactElem
     save: edit => run(editClient, { id: client.id, ...edit }),
   });
   const edit = form.watch();
-  const rate = editedRate(client, edit, today);
+  const change = rateChange(client, edit, today);
 
   return (
     <FormSheet title="Edit client" form={form} showsMoney>
       <FormText form={form} name="name" next="hourly" label="Client name" autoCapitalize="words" />
       <FormNumber form={form} name="hourly" label="Hourly rate" />
-      {rate && (
+      {change && (
         <>
           <FormChoice
             form={form}
@@ -58,10 +60,14 @@ export function EditClientSheet({ route }: ScreenProps<'EditClient'>): ReactElem
           {edit.applies === 'date' && (
             <FormBox form={form} name="from" box={DayBox} label="First day at the new rate" />
           )}
-          <MonthChanges
-            proposed={{ ...client, rates: withEntry(client.rates, rate) }}
-            from={rate.from}
-          />
+          {change.replaced.map(({ from, hourly }) => (
+            <Notice
+              key={from}
+              tone="warning"
+              message={`This replaces the rate of ${formatAmount(hourly)} from ${formatDate(from)}. To keep both, use Rate history.`}
+            />
+          ))}
+          <MonthChanges proposed={{ ...client, rates: change.rates }} from={change.from} />
         </>
       )}
     </FormSheet>

@@ -2,6 +2,8 @@ import { ALL_TIME, type Weekday } from '@wagelight/core/time/calendar';
 import { weekdayName } from '@wagelight/core/time/format';
 import {
   INCREMENTS,
+  isSameTerms,
+  latestTerms,
   payTermsSchema,
   typedTerms,
   type TypedTerms,
@@ -56,6 +58,9 @@ export function PayRulesScreen({ route }: ScreenProps<'PayRules'>): ReactElement
   const typed = form.watch();
   const proposed = schema.safeParse(typed).data ?? client;
   const hasNewRule = proposed.payRules !== client.payRules;
+  const [applies, from] = isSameTerms(latestTerms(proposed), latestTerms(client))
+    ? (['presentApplies', 'presentFrom'] as const)
+    : (['applies', 'from'] as const);
 
   return (
     <Page title="Pay rules" showsMoney footer={<FormFooter form={form} />}>
@@ -64,7 +69,7 @@ export function PayRulesScreen({ route }: ScreenProps<'PayRules'>): ReactElement
         name="kind"
         options={KINDS}
         label={`${client.name} is my`}
-        hint="An employer has you on its payroll. A customer is someone you bill while working for yourself."
+        hint="An employer has you on its payroll, and may pay overtime. A customer is someone you bill, perhaps in steps such as 6 minutes."
       />
       <FormChoice
         form={form}
@@ -89,13 +94,13 @@ export function PayRulesScreen({ route }: ScreenProps<'PayRules'>): ReactElement
             form={form}
             name="weeklyHours"
             next="dailyHours"
-            label="After hours in a week"
+            label="Hours a week before overtime"
           />
           <FormNumber
             form={form}
             name="dailyHours"
             next="multiplier"
-            label="After hours in a day"
+            label="Hours a day before overtime"
             placeholder="No daily limit"
           />
           <FormNumber
@@ -116,11 +121,17 @@ export function PayRulesScreen({ route }: ScreenProps<'PayRules'>): ReactElement
         />
       )}
 
-      {hasNewRule && (
-        <FormChoice form={form} name="applies" options={STARTS} label="Apply this to" />
+      {proposed.payRules.length > 0 && (
+        <FormChoice
+          key={applies}
+          form={form}
+          name={applies}
+          options={STARTS}
+          label="Apply this to"
+        />
       )}
-      {hasNewRule && typed.applies === 'from-date' && (
-        <FormBox form={form} name="from" box={DayBox} label="First day" />
+      {proposed.payRules.length > 0 && typed[applies] === 'from-date' && (
+        <FormBox key={from} form={form} name={from} box={DayBox} label="First day" />
       )}
       {(hasNewRule || proposed.weekStartsOn !== client.weekStartsOn) && (
         <MonthChanges proposed={proposed} from={ALL_TIME.from} />

@@ -11,16 +11,26 @@ export const clientEditSchema = clientSchema.extend({
 
 export type ClientEdit = z.input<typeof clientEditSchema>;
 
-/** The dated rate that an edit asks for. Null if the rate is unchanged or cannot be read. */
-export function editedRate(client: Client, edit: ClientEdit, today: Day): Rate | null {
+interface RateChange {
+  from: Day;
+  /** The history as it would be. */
+  rates: Rate[];
+  /** Those that began between `from` and today. Kept, they would override the new rate. */
+  replaced: Rate[];
+}
+
+/** Null if the rate is unchanged or cannot be read. */
+export function rateChange(client: Client, edit: ClientEdit, today: Day): RateChange | null {
   const hourly = rateField.safeParse(edit.hourly).data;
   if (hourly === undefined || hourly === rateOn(client, today)) return null;
   const from = {
     today,
     date: edit.from,
     mistake: inForce(client.rates, today)?.from ?? ALL_TIME.from,
-  };
-  return { from: from[edit.applies], hourly };
+  }[edit.applies];
+  const replaced = client.rates.slice(1).filter(rate => rate.from > from && rate.from <= today);
+  const kept = client.rates.filter(rate => !replaced.includes(rate));
+  return { from, rates: withEntry(kept, { from, hourly }), replaced };
 }
 
 /** Reads a rate's form into the history as it would be. `was` is the rate being changed, if any. */

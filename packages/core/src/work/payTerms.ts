@@ -53,6 +53,8 @@ const overtimeSchema = z
     multiplier,
   }));
 
+const appliesField = z.enum(['always', 'from-date']);
+
 const typedTermsSchema = z.object({
   kind: z.enum(['employee', 'self-employed']).nullable(),
   weekStartsOn: z.custom<Weekday>(),
@@ -61,8 +63,12 @@ const typedTermsSchema = z.object({
   dailyHours: z.string(),
   multiplier: z.string(),
   incrementMinutes: z.number().nullable(),
-  applies: z.enum(['always', 'from-date']),
+  /** When changed terms begin. */
+  applies: appliesField,
   from: dayField,
+  /** When the present terms began, which can be corrected while they are unchanged. */
+  presentApplies: appliesField,
+  presentFrom: dayField,
 });
 
 export type TypedTerms = z.input<typeof typedTermsSchema>;
@@ -74,7 +80,12 @@ export function latestTerms(client: Client): Terms {
   return { overtime, incrementMinutes };
 }
 
-function isSameTerms(a: Terms, b: Terms): boolean {
+/** The first day of the latest terms. */
+export function termsBegan(client: Client): Day {
+  return client.payRules.at(-1)?.from ?? ALL_TIME.from;
+}
+
+export function isSameTerms(a: Terms, b: Terms): boolean {
   return (
     a.incrementMinutes === b.incrementMinutes &&
     (['weeklySeconds', 'dailySeconds', 'multiplier'] as const).every(
@@ -87,6 +98,8 @@ function isSameTerms(a: Terms, b: Terms): boolean {
 export function typedTerms(client: Client, today: Day): TypedTerms {
   const { overtime, incrementMinutes } = latestTerms(client);
   const { weeklySeconds, dailySeconds, multiplier } = overtime ?? USUAL_OVERTIME;
+  const began = termsBegan(client);
+  const thisWeek = weekOf(today, client.weekStartsOn).from;
   return {
     kind: client.kind,
     weekStartsOn: client.weekStartsOn,
@@ -96,7 +109,9 @@ export function typedTerms(client: Client, today: Day): TypedTerms {
     multiplier,
     incrementMinutes,
     applies: client.payRules.length === 0 ? 'always' : 'from-date',
-    from: weekOf(today, client.weekStartsOn).from,
+    from: thisWeek,
+    presentApplies: began === ALL_TIME.from ? 'always' : 'from-date',
+    presentFrom: began === ALL_TIME.from ? thisWeek : began,
   };
 }
 
@@ -113,14 +128,16 @@ export function payTermsSchema(client: Client): z.ZodType<Client, TypedTerms> {
       overtime: overtime?.data ?? null,
       incrementMinutes: kind === 'self-employed' ? typed.incrementMinutes : null,
     };
-    if (isSameTerms(terms, latestTerms(client))) return { ...client, kind, weekStartsOn };
-    const from = typed.applies === 'always' ? ALL_TIME.from : typed.from;
-    return {
-      ...client,
-      kind,
-      weekStartsOn,
-      payRules: [...client.payRules.filter(rule => rule.from < from), { from, ...terms }],
-    };
+    const isChanged = !isSameTerms(terms, latestTerms(client));
+    const [applies, day] = isChanged
+      ? [typed.applies, typed.from]
+      : [typed.presentApplies, typed.presentFrom];
+    const from = applies === 'always' ? ALL_TIME.from : day;
+    if (!isChanged && from === termsBegan(client)) return { ...client, kind, weekStartsOn };
+
+    const earlier = isChanged ? client.payRules : client.payRules.slice(0, -1);
+    const payRules = [...earlier.filter(rule => rule.from < from), { from, ...terms }];
+    return { ...client, kind, weekStartsOn, payRules };
   });
 }
 

@@ -2,10 +2,10 @@ import type { Id } from '@wagelight/core/id';
 import { checked } from '@wagelight/core/text';
 import type { Moment } from '@wagelight/core/time/instant';
 import { todayAt } from '@wagelight/core/time/zone';
-import { clientEditSchema, editedRate, type ClientEdit } from '@wagelight/core/work/clientEdit';
+import { clientEditSchema, rateChange, type ClientEdit } from '@wagelight/core/work/clientEdit';
 import type { Tx } from '../sql/database';
 import { renameClient } from './clients';
-import { setRate } from './rates';
+import { setRateHistory } from './rateHistory';
 import { requireClient } from './readClients';
 
 export async function editClient(
@@ -14,7 +14,7 @@ export async function editClient(
   at: Moment,
 ): Promise<void> {
   const edit = checked(clientEditSchema, typed);
-  const rate = editedRate(await requireClient(tx, id), edit, todayAt(at));
+  const change = rateChange(await requireClient(tx, id), edit, todayAt(at));
   await renameClient(tx, { id, name: edit.name });
-  if (rate) await setRate(tx, { clientId: id, ...rate });
+  if (change) await setRateHistory(tx, { id, rates: change.rates });
 }
