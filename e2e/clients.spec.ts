@@ -80,7 +80,7 @@ test('clients and tasks are added, renamed, archived and deleted', async ({ page
 });
 
 test('a 48-hour week offers overtime, which makes $960 into $1,040', async ({ page, openApp }) => {
-  await openApp({
+  const phone = await openApp({
     scenario: record(['11', '12', '13', '14'].map(day => shift(day, '07:00', '19:00'))),
   });
   await tap(page, 'Set up overtime');
@@ -91,6 +91,20 @@ test('a 48-hour week offers overtime, which makes $960 into $1,040', async ({ pa
   await expect(button(page, 'Set up overtime')).toHaveCount(0);
   await openTab(page, 'Timesheet');
   await expect(words(page, '8:00 of it is overtime')).toBeVisible();
+
+  await openTab(page, 'Timer');
+  await tap(page, 'Start');
+  await expect(button(page, 'Stop')).toBeVisible();
+  await phone.advance(60);
+  await expect(words(page, 'Includes overtime at $30.00 an hour')).toBeVisible();
+
+  await openClient(page);
+  await tap(page, /^Pay rules/);
+  await option(page, 'From a date').click();
+  await fill(page, { 'First day': '2027-01-18' });
+  await expect(words(page, '$1,040.50 to $960.33')).toBeVisible();
+  await tap(page, 'Save');
+  await expect(words(page, 'overtime after 40 hours from Jan 18, 2027')).toBeVisible();
 });
 
 test('seven minutes at $100 bill as 0.2 hours with a six-minute increment', async ({

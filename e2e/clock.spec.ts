@@ -99,7 +99,6 @@ test('a break holds the clock, and double taps do no harm', async ({ page, openA
     words(page, 'You hold 30m for Harbor Legal this week; you are on a break from General.'),
   ).toBeVisible();
 
-  await openTab(page, 'Timer');
   await button(page, 'Resume').dblclick({ delay: 80 });
   await phone.advance(1800);
   await expect(earned(page)).toHaveText('$20.00');

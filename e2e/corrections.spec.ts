@@ -97,6 +97,7 @@ test('an overnight shift is added, then given a break', async ({ page, openApp }
   await expect(pay(page, 'Worked 8 hours 30 minutes, pay $170.00')).toBeVisible();
   await expectAccessible(page);
   await save(page);
+  await expect(button(page, 'Undo added time')).toBeVisible();
 
   await tap(page, /^10:00 PM/);
   await tap(page, 'Add a break');

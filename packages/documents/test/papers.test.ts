@@ -87,6 +87,8 @@ describe.each(['txt', 'docx', 'pdf'])('the %s timesheet', format => {
         Rate: '$20.00',
         Amount: '$320.00',
       }),
+      'Summary by task',
+      'overtime at $30.00',
       figures({ Regular: '40.00', Overtime: '8.00', Hours: '48.00', Amount: '$1,040.00' }),
     );
   });

@@ -1,11 +1,13 @@
 import { checked } from '@wagelight/core/text';
 import { monthRange } from '@wagelight/core/time/calendar';
+import { runningExtras } from '@wagelight/core/today/totals';
 import { rateHistorySchema } from '@wagelight/core/work/clientEdit';
 import { isOvertimeLikely, payTermsSchema, typedTerms } from '@wagelight/core/work/payTerms';
 import { editClient } from '../src/work/editClient';
 import { setPayTerms } from '../src/work/payRules';
 import { setRateHistory } from '../src/work/rateHistory';
 import { readClient } from '../src/work/readClients';
+import { readClock } from '../src/work/readClock';
 import { readWorkTotals } from '../src/work/readWork';
 import { testRecord } from './testRecord';
 
@@ -49,6 +51,19 @@ describe('the pay rules form', () => {
     expect(await t.dollars()).toEqual([1040, 960]);
   });
 
+  test('moves the day on which the present rule began', async () => {
+    const t = await longWeeks();
+    await t.saveTerms(OVERTIME);
+    await t.saveTerms({ presentApplies: 'from-date', presentFrom: '2027-01-11' });
+    expect(await t.dollars()).toEqual([960, 1040]);
+    await t.saveTerms({});
+    expect(await t.dollars()).toEqual([960, 1040]);
+    await t.saveTerms({ presentFrom: '2027-02-01' });
+    expect(await t.dollars()).toEqual([960, 960]);
+    await t.saveTerms({ presentApplies: 'always' });
+    expect(await t.dollars()).toEqual([1040, 1040]);
+  });
+
   test('saved untouched, changes nothing', async () => {
     const t = await longWeeks();
     await t.saveTerms({ ...OVERTIME, weeklyHours: '37,5 hours', dailyHours: '7.33' });
@@ -88,6 +103,25 @@ test.each([
   ).toBe(isOffered);
 });
 
+test.each([
+  [{}, { overtimeRate: null, centsIfStopped: null }],
+  [OVERTIME, { overtimeRate: '30', centsIfStopped: null }],
+  [
+    { ...OVERTIME, weeklyHours: '50' },
+    { overtimeRate: null, centsIfStopped: null },
+  ],
+  [
+    { kind: 'self-employed', incrementMinutes: 6 },
+    { overtimeRate: null, centsIfStopped: 400 },
+  ],
+])('with %j, seven minutes on the clock are explained as %j', async (typed, extras) => {
+  const t = await longWeeks();
+  await t.saveTerms(typed);
+  await t.addSitting(t.id, ['2027-01-15 08:53', null]);
+  const { running } = await t.read(readClock, t.id);
+  expect(runningExtras(running.work, t.phone.now)).toEqual(extras);
+});
+
 describe('a new rate', () => {
   test.each([
     ['today', [960, 960]],
@@ -103,6 +137,17 @@ describe('a new rate', () => {
       from: '2027-01-11',
     });
     expect(await t.dollars()).toEqual(dollars);
+  });
+
+  test('backdated past an earlier change, holds until today, and leaves a coming raise', async () => {
+    const t = await longWeeks();
+    const change = (hourly, from) =>
+      t.run(editClient, { id: t.id, name: 'Harbor Legal', hourly, applies: 'date', from });
+    await change('30', '2027-02-01');
+    await change('22', '2027-01-11');
+    await change('25', '2027-01-04');
+    expect(await t.dollars()).toEqual([1200, 1200]);
+    expect((await t.client()).rates.map(rate => rate.hourly)).toEqual(['20', '25', '30']);
   });
 
   test('can be moved to another day, but not onto another rate’s', async () => {

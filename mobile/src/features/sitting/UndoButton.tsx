@@ -25,9 +25,12 @@ export function SittingUndo({ sittingId }: { sittingId: Id }): ReactNode {
   return entry && <Offer entry={entry} />;
 }
 
-/** The latest change of all, for as long as the user is likely to recall what it was. */
-export function RecentUndo(): ReactNode {
+/**
+ * The latest change of all, for as long as the user is likely to recall what it was.
+ * `editsOnly` leaves out a Stop, for a screen that has no clock.
+ */
+export function RecentUndo({ editsOnly = false }: { editsOnly?: boolean }): ReactNode {
   const entry = useUndoHistory(({ entries }) => entries[0]);
   const isRecent = useLive(now => entry !== undefined && now - entry.madeAt < HOUR);
-  return entry && isRecent && <Offer entry={entry} />;
+  return entry && isRecent && !(editsOnly && entry.isStop) && <Offer entry={entry} />;
 }

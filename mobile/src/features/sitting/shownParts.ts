@@ -1,7 +1,7 @@
 import { partsOf, type Part } from '@wagelight/core/editing/parts';
-import { toMinute } from '@wagelight/core/editing/totals';
 import { spanSeconds } from '@wagelight/core/time/instant';
 import { dayOf } from '@wagelight/core/time/zone';
+import { toMinute } from '@wagelight/core/today/totals';
 import type { SittingDetails } from '@wagelight/record/editing/readSittingDetails';
 import type { ViewStyle } from 'react-native';
 import { useLiveWords } from '../../store/useLive';

@@ -13,6 +13,7 @@ export interface UndoEntry {
   change: Change;
   /** Follows "Undo". */
   name: string;
+  isStop: boolean;
   madeAt: Instant;
 }
 

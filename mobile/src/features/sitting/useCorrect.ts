@@ -13,7 +13,8 @@ export function useCorrect(): (correction: Correction) => Promise<void> {
     const change = await run(correct, correction);
     if (!change) return;
     const { done, name } = describeChange(correction, change);
-    const entry = { change, name, madeAt: useLiveClock.getState().now };
+    const isStop = correction.kind === 'stop' || correction.kind === 'stopAndStart';
+    const entry = { change, name, isStop, madeAt: useLiveClock.getState().now };
     remember(entry);
     showToast({
       tone: 'success',

@@ -15,7 +15,6 @@ import { useServices } from '../../services/context';
 import { ask, confirm } from '../../store/questions';
 import { chooseClient } from '../../store/timerChoice';
 import { Button } from '../../ui/Button';
-import { RecentUndo } from '../sitting/UndoButton';
 import { useCorrect } from '../sitting/useCorrect';
 import { useStillWorking } from '../sitting/useStillWorking';
 
@@ -79,15 +78,12 @@ export function StartStopButton({
   };
 
   return (
-    <>
-      {large && !running && <RecentUndo />}
-      <Button
-        label={running ? 'Stop' : 'Start'}
-        icon={running ? Square : Play}
-        tone={running ? 'neutral' : 'primary'}
-        large={large}
-        onPress={press}
-      />
-    </>
+    <Button
+      label={running ? 'Stop' : 'Start'}
+      icon={running ? Square : Play}
+      tone={running ? 'neutral' : 'primary'}
+      large={large}
+      onPress={press}
+    />
   );
 }

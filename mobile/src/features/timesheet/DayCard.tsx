@@ -1,13 +1,11 @@
 import { formatMinutes, formatWeekdayAndDay } from '@wagelight/core/time/format';
+import { zoneName } from '@wagelight/core/time/relative';
 import type { Figures } from '@wagelight/core/work/figures';
 import type { TimesheetDay, TimesheetSitting } from '@wagelight/core/work/timesheet';
-import {
-  noteTimes,
-  sittingRemarks,
-  spanLabel,
-  zoneLabel,
-} from '@wagelight/documents/timesheet/wording';
+import { noteTimes, sittingRemarks, spanLabel } from '@wagelight/documents/timesheet/wording';
 import { RADIUS, SPACE } from '@wagelight/theme/metrics';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useHourStyle } from '../../store/preferences';
@@ -29,6 +27,10 @@ function PayRemark({ figures: { worked, overtime, billed } }: { figures: Figures
   );
 }
 
+/** A sheet is built anew on each tick, so its parts are compared by what they hold. */
+const isUnchanged = (before: object, after: object): boolean =>
+  replaceEqualDeep(before, after) === before;
+
 const SittingLines = memo(function SittingLines({
   sitting,
   withZones,
@@ -41,7 +43,7 @@ const SittingLines = memo(function SittingLines({
   const hourStyle = useHourStyle();
   const { zone } = sitting;
   const remarks = [
-    ...(withZones ? [zoneLabel(zone)] : []),
+    ...(withZones ? [zoneName(zone)] : []),
     ...sittingRemarks(sitting),
     ...(sitting.byHand ? ['changed by hand'] : []),
   ];
@@ -54,6 +56,7 @@ const SittingLines = memo(function SittingLines({
     >
       <FigureLine
         title={spanLabel(sitting, zone, hourStyle)}
+        icon={Pencil}
         figures={sitting.figures}
         variant="small"
         ink="muted"
@@ -82,7 +85,7 @@ const SittingLines = memo(function SittingLines({
       </Column>
     </Tappable>
   );
-});
+}, isUnchanged);
 
 /** Memoized, so that a running clock redraws only its own day. */
 export const DayCard = memo(function DayCard({
@@ -100,7 +103,7 @@ export const DayCard = memo(function DayCard({
       ))}
     </Card>
   );
-});
+}, isUnchanged);
 
 const useStyles = themedStyles(colors => ({
   sitting: { gap: SPACE.xs },

@@ -8,11 +8,11 @@ import { thisOccasion } from '../../data/useRun';
 import { useSendDocument } from '../../data/useSendDocument';
 import { useServices } from '../../services/context';
 import { useFlag } from '../../store/flags';
-import { useLive } from '../../store/useLive';
 import { Button } from '../../ui/Button';
 import { Segments, type Option } from '../../ui/Segments';
 import { speakFigures } from './FigureLine';
-import { formatFlag, showRatesFlag } from './flags';
+import { formatFlag } from './flags';
+import { useTimesheet } from './useTimesheet';
 
 const FORMATS: Option<TimesheetFormat>[] = [
   { value: 'pdf', label: 'PDF' },
@@ -30,17 +30,14 @@ function ExportButton({
 }): ReactElement {
   const { device } = useServices();
   const send = useSendDocument();
-  const [withRates] = useFlag(showRatesFlag);
+  const { figures, days, withRates } = useTimesheet(source);
   const [isPreparing, setIsPreparing] = useState(false);
-  const look = useLive(now => {
-    const { figures, days } = buildTimesheet(source, now, { withRates });
-    const money = figures.cents === null ? '' : ` · ${formatCents(figures.cents)}`;
-    return {
-      label: `Export ${formatMinutes(figures.worked.minutes)}${money}`,
-      spoken: `Export ${speakFigures(figures)}`,
-      disabled: days.length === 0,
-    };
-  });
+  const money = figures.cents === null ? '' : ` · ${formatCents(figures.cents)}`;
+  const look = {
+    label: `Export ${formatMinutes(figures.worked.minutes)}${money}`,
+    spoken: `Export ${speakFigures(figures)}`,
+    disabled: days.length === 0,
+  };
 
   const exportNow = async (): Promise<void> => {
     const at = thisOccasion(device);

@@ -1,12 +1,14 @@
 import { formatCents } from '@wagelight/core/money/format';
 import { formatMinutes, speakDuration } from '@wagelight/core/time/format';
 import type { Figures } from '@wagelight/core/work/figures';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
-type FigureLineProps = { title: string; figures: Figures } & Pick<
+type FigureLineProps = { title: string; icon?: LucideIcon; figures: Figures } & Pick<
   ComponentProps<typeof Text>,
   'variant' | 'ink' | 'weight'
 >;
@@ -17,7 +19,7 @@ export function speakFigures({ worked, cents }: Figures): string {
 }
 
 /** A title, with hours and money in columns at the right. */
-export function FigureLine({ title, figures, ...look }: FigureLineProps): ReactElement {
+export function FigureLine({ title, icon, figures, ...look }: FigureLineProps): ReactElement {
   return (
     <Row
       wrap
@@ -26,9 +28,12 @@ export function FigureLine({ title, figures, ...look }: FigureLineProps): ReactE
       aria-label={`${title}: ${speakFigures(figures)}`}
       style={styles.line}
     >
-      <Text {...look} grow style={styles.title}>
-        {title}
-      </Text>
+      <Row gap="xs" style={styles.title}>
+        {icon && <Icon icon={icon} size="small" ink="primary" />}
+        <Text {...look} grow>
+          {title}
+        </Text>
+      </Row>
       <Row>
         <Text {...look} figures>
           {formatMinutes(figures.worked.minutes)}
@@ -45,6 +50,6 @@ export function FigureLine({ title, figures, ...look }: FigureLineProps): ReactE
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
-  title: { flexBasis: '45%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   money: { minWidth: 72, textAlign: 'right' },
 });

@@ -1,12 +1,11 @@
-import { buildTimesheet, type TimesheetSource } from '@wagelight/core/work/timesheet';
+import type { TimesheetSource } from '@wagelight/core/work/timesheet';
 import { needsZones } from '@wagelight/documents/timesheet/wording';
 import { readChosenTimesheet } from '@wagelight/record/work/readChosenTimesheet';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useRecordQuery } from '../../data/useRecordQuery';
-import { useFlag } from '../../store/flags';
-import { useLiveWords } from '../../store/useLive';
+import { useZone } from '../../store/liveClock';
 import { CONTENT_STYLE } from '../../ui/Body';
 import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
@@ -14,13 +13,15 @@ import { Placeholder } from '../../ui/Placeholder';
 import { TabPage } from '../../ui/TabPage';
 import { NoClients } from '../clients/NoClients';
 import { OvertimeOffer } from '../payRules/OvertimeOffer';
+import { AddNameCard } from '../settings/AddNameCard';
+import { RecentUndo } from '../sitting/UndoButton';
 import { AddTimeButton } from './AddTimeButton';
 import { usePeriod, useTimesheetChoice } from './choice';
 import { DayCard } from './DayCard';
 import { ExportBar } from './ExportBar';
-import { showRatesFlag } from './flags';
 import { TimesheetPickers } from './TimesheetPickers';
 import { TotalsCard } from './TotalsCard';
+import { useTimesheet } from './useTimesheet';
 
 const EMPTY = (
   <Placeholder
@@ -31,18 +32,22 @@ const EMPTY = (
 );
 
 function Days({ source, header }: { source: TimesheetSource; header: ReactElement }): ReactElement {
-  const [withRates] = useFlag(showRatesFlag);
-  const { sheet, withZones } = useLiveWords(at => {
-    const built = buildTimesheet(source, at.now, { withRates });
-    return { sheet: built, withZones: needsZones(built, at) };
-  });
+  const sheet = useTimesheet(source);
+  const withZones = needsZones(sheet, useZone());
   return (
     <FlatList
       data={sheet.days}
       keyExtractor={({ day }) => day}
       renderItem={({ item }) => <DayCard day={item} withZones={withZones} />}
       ListHeaderComponent={header}
-      ListFooterComponent={sheet.days.length > 0 ? <TotalsCard sheet={sheet} /> : null}
+      ListFooterComponent={
+        sheet.days.length > 0 ? (
+          <Column gap="md">
+            <TotalsCard sheet={sheet} />
+            {sheet.workerName === '' && <AddNameCard document="timesheet" />}
+          </Column>
+        ) : null
+      }
       ListEmptyComponent={EMPTY}
       contentContainerStyle={CONTENT_STYLE}
     />
@@ -72,6 +77,7 @@ export function TimesheetScreen(): ReactElement {
                 <Column gap="md">
                   <TimesheetPickers source={source} />
                   <OvertimeOffer work={source.work} />
+                  <RecentUndo editsOnly />
                 </Column>
               }
             />

@@ -1,9 +1,11 @@
+import { breakStart } from '@wagelight/core/work/sitting';
 import type { Clock } from '@wagelight/record/work/readClock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { BreakButton } from '../timer/BreakButton';
 import { ClockBadge, Earned, Elapsed } from '../timer/LiveFigures';
 import { StartStopButton } from '../timer/StartStopButton';
 
@@ -24,6 +26,7 @@ export function QuickClock({ clock }: { clock: Clock }): ReactElement {
         </Column>
         <StartStopButton clock={clock} />
       </Row>
+      {running && breakStart(running.sitting) !== null && <BreakButton isOnBreak />}
     </Card>
   );
 }

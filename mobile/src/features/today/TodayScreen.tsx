@@ -41,9 +41,9 @@ export function TodayScreen(): ReactElement {
               <>
                 <TodayTiles today={today} />
                 <SevenDays today={today} />
-                <TodaySittings />
               </>
             )}
+            {(today.hasSittings || today.clock) && <TodaySittings />}
           </>
         )}
       </Loaded>

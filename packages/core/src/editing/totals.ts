@@ -3,7 +3,7 @@ import type { Id } from '../id';
 import { ALL_TIME, dayRange, type DayRange } from '../time/calendar';
 import { spanSeconds, type Instant, type Span, type Zone } from '../time/instant';
 import { dayOf } from '../time/zone';
-import type { Totals } from '../today/totals';
+import { toMinute, type Totals } from '../today/totals';
 import { grossOf, priceWork, secondsOf, type Work } from '../work/pricing';
 import { workedSeconds, type Sitting } from '../work/sitting';
 import { closedSlices, type Stint } from '../work/slices';
@@ -33,11 +33,6 @@ export function sittingTotals(work: Work<Stint>, sitting: Sitting, now: Instant)
     cents: grossOf(own).cents(),
     breakSeconds: Math.max(0, spanSeconds(sitting, now) - seconds),
   };
-}
-
-/** A length to the minute, so that what shows it is redrawn once a minute. */
-export function toMinute(seconds: number): number {
-  return Math.round(seconds / 60) * 60;
 }
 
 /** A sitting's share of a range of days. */

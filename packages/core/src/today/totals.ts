@@ -1,6 +1,14 @@
 import type { Id } from '../id';
-import type { Cents } from '../money/money';
-import { addDays, dayRange, daysOf, holds, type Day, type DayRange } from '../time/calendar';
+import type { Cents, DecimalText } from '../money/money';
+import {
+  addDays,
+  dayRange,
+  daysOf,
+  holds,
+  inForce,
+  type Day,
+  type DayRange,
+} from '../time/calendar';
 import type { Instant } from '../time/instant';
 import { grossOf, priceWork, secondsOf, type Work } from '../work/pricing';
 import type { Stint } from '../work/slices';
@@ -37,7 +45,29 @@ export function runningTotals(work: Work<Stint>, now: Instant): Totals {
   return totalsWhere(work, now, piece => piece.sittingId === work.running?.id);
 }
 
-/** Time on each day, to the minute, so that a chart is redrawn once a minute. */
+/** What makes the running sitting's pay differ from its time at its rate. */
+export function runningExtras(
+  work: Work<Stint>,
+  now: Instant,
+): { overtimeRate: DecimalText | null; centsIfStopped: Cents | null } {
+  const own = priceWork(work, now, { asIfStopped: true }).filter(
+    ({ piece }) => piece.sittingId === work.running?.id,
+  );
+  const client = work.clients.find(({ id }) => id === work.running?.clientId);
+  const isRounded = own.some(
+    ({ piece }) => inForce(client?.payRules ?? [], piece.day)?.incrementMinutes,
+  );
+  return {
+    overtimeRate: own.find(entry => entry.overtimeSeconds > 0)?.overtimeRate ?? null,
+    centsIfStopped: isRounded ? grossOf(own).cents() : null,
+  };
+}
+
+/** A length to the minute, so that what shows it is redrawn once a minute. */
+export function toMinute(seconds: number): number {
+  return Math.round(seconds / 60) * 60;
+}
+
 export function lastSevenDays(
   work: Work<Stint>,
   now: Instant,
@@ -46,6 +76,6 @@ export function lastSevenDays(
   const priced = priceWork(work, now);
   return daysOf(dayRange(addDays(today, -6), today)).map(day => ({
     day,
-    seconds: Math.round(secondsOf(priced.filter(({ piece }) => piece.day === day)) / 60) * 60,
+    seconds: toMinute(secondsOf(priced.filter(({ piece }) => piece.day === day))),
   }));
 }

@@ -1,12 +1,6 @@
-import type { Occasion } from '@wagelight/core/time/entered';
-import {
-  formatDayAndTime,
-  formatDuration,
-  formatTime,
-  type HourStyle,
-} from '@wagelight/core/time/format';
+import { formatDuration, formatTime, type HourStyle } from '@wagelight/core/time/format';
 import type { Instant, Zone } from '@wagelight/core/time/instant';
-import { zoneName } from '@wagelight/core/time/relative';
+import { formatTimeFrom } from '@wagelight/core/time/relative';
 import { dayOf, offsetMinutes } from '@wagelight/core/time/zone';
 import type { Timesheet, TimesheetNote, TimesheetSitting } from '@wagelight/core/work/timesheet';
 
@@ -49,18 +43,12 @@ export function spanLabel(
 export function noteTimes({ start, end }: TimesheetNote, zone: Zone, style: HourStyle): string {
   const from = formatTime(start, zone, style);
   if (end === null) return `${from} – ${OPEN}`;
-  const formatEnd = dayOf(start, zone) === dayOf(end, zone) ? formatTime : formatDayAndTime;
-  return `${from} – ${formatEnd(end, zone, style)}`;
+  return `${from} – ${formatTimeFrom(dayOf(start, zone), end, zone, style)}`;
 }
 
 /** Whether some of the sheet's clock times are not the phone's, so that all need their zone. */
-export function needsZones({ days }: Timesheet, { zone }: Occasion): boolean {
+export function needsZones({ days }: Timesheet, zone: Zone): boolean {
   return days.some(day => day.sittings.some(sitting => sitting.zone !== zone));
-}
-
-/** "New York time". A zone that is not a place keeps its name. */
-export function zoneLabel(zone: Zone): string {
-  return zone.includes('/') && !zone.startsWith('Etc/') ? zoneName(zone) : zone;
 }
 
 /** Why a sitting's hours may differ from what its start and stop suggest. */

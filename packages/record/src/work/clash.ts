@@ -3,8 +3,9 @@ import { clipped } from '@wagelight/core/editing/times';
 import type { Id } from '@wagelight/core/id';
 import { Refusal } from '@wagelight/core/refusal';
 import type { Occasion } from '@wagelight/core/time/entered';
-import { formatDayAndTime, formatTime } from '@wagelight/core/time/format';
+import { formatDayAndTime } from '@wagelight/core/time/format';
 import type { Instant } from '@wagelight/core/time/instant';
+import { formatTimeFrom } from '@wagelight/core/time/relative';
 import { dayOf, usableZone } from '@wagelight/core/time/zone';
 import { withSegments, type Sitting } from '@wagelight/core/work/sitting';
 import type { Db } from '../sql/database';
@@ -41,9 +42,8 @@ export async function describeClash(
   const zone = usableZone(other.zone, other.offsetMinutes);
   const from = formatDayAndTime(other.start, zone, hourStyle);
   if (other.end === null) return `the sitting for ${other.name}, running since ${from}`;
-  const formatEnd =
-    dayOf(other.start, zone) === dayOf(other.end, zone) ? formatTime : formatDayAndTime;
-  return `the sitting for ${other.name} on ${from} – ${formatEnd(other.end, zone, hourStyle)}`;
+  const until = formatTimeFrom(dayOf(other.start, zone), other.end, zone, hourStyle);
+  return `the sitting for ${other.name} on ${from} – ${until}`;
 }
 
 export async function refuseClash(db: Db, sitting: Sitting, at: Occasion): Promise<void> {

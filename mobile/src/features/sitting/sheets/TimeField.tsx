@@ -1,12 +1,12 @@
 import { passOf, pick, type Edge, type PickedTimes } from '@wagelight/core/editing/picked';
 import { formatTimeOfDay } from '@wagelight/core/time/format';
+import { otherZoneName } from '@wagelight/core/time/relative';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useLiveClock, useZone } from '../../../store/liveClock';
 import { useHourStyle } from '../../../store/preferences';
 import { WallTimeBox } from '../../../ui/form/WhenBoxes';
 import { Segments } from '../../../ui/Segments';
-import { otherZoneName } from '../spanWords';
 import type { TimesForm } from './useTimesForm';
 
 interface TimeFieldProps extends TimesForm {
