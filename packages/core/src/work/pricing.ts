@@ -11,6 +11,7 @@ import { cutIntoDays, type Slice, type Stint } from './slices';
 /** What the record holds for a range of days. It can be priced at any `now` without SQL. */
 export interface Work<Piece extends Stint = Slice> {
   range: DayRange;
+  /** Rates that ended before any of this work began may be left out. */
   clients: Client[];
   /** Finished work in order of time, over `pricingRange(range, clients)`. */
   pieces: Piece[];
@@ -39,11 +40,13 @@ function hasOvertime(client: Client): boolean {
 }
 
 /** Overtime depends on the rest of the week, so it takes more days to price than are asked for. */
-export function pricingRange(range: DayRange, clients: readonly Client[]): DayRange {
+export function overtimeRange(range: DayRange): DayRange {
   // After a flight east over the date line, earlier work can carry a later date.
-  return clients.some(hasOvertime)
-    ? { from: addDays(range.from, -6), until: addDays(range.until, 2) }
-    : range;
+  return { from: addDays(range.from, -6), until: addDays(range.until, 2) };
+}
+
+export function pricingRange(range: DayRange, clients: readonly Client[]): DayRange {
+  return clients.some(hasOvertime) ? overtimeRange(range) : range;
 }
 
 function openSlices({ running, range, clients }: Work<Stint>, now: Instant): Slice[] {
