@@ -2,9 +2,19 @@ import { memoize } from '@wagelight/core/collections';
 import type { SqlDriver, SqlRow, SqlValue } from '@wagelight/record/sql/driver';
 import Database from 'better-sqlite3';
 
+interface Options {
+  keepStatements?: boolean;
+}
+
 /** Real SQLite under Node. Like the phone's driver, it prepares each statement anew by default. */
-export function openNodeDatabase(path = ':memory:', { keepStatements = false } = {}): SqlDriver {
-  const database = new Database(path);
+export function openNodeDatabase(path = ':memory:', options?: Options): SqlDriver {
+  return driverOver(new Database(path), options);
+}
+
+export function driverOver(
+  database: Database.Database,
+  { keepStatements }: Options = {},
+): SqlDriver {
   // The phone's driver starts with them off, and the record must not rely on ours.
   database.pragma('foreign_keys = OFF');
 
