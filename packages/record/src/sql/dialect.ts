@@ -8,16 +8,15 @@ import {
   type QueryResult,
 } from 'kysely';
 import type { SqlDriver, SqlValue } from './driver';
+import { transactionsOver } from './transactions';
 
 const nothing = (): Promise<void> => Promise.resolve();
 
 export function dialectOver(driver: SqlDriver): Dialect {
-  const run = async (statement: string): Promise<void> => {
-    await driver.execute(statement, []);
-  };
+  const guarded = transactionsOver(driver);
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      return { rows: (await driver.execute(sql, parameters as SqlValue[])) as Row[] };
+      return { rows: (await guarded.execute(sql, parameters as SqlValue[])) as Row[] };
     },
     streamQuery() {
       throw new Error('The SQL driver does not stream');
@@ -32,10 +31,9 @@ export function dialectOver(driver: SqlDriver): Dialect {
       init: nothing,
       acquireConnection: () => Promise.resolve(connection),
       releaseConnection: nothing,
-      beginTransaction: () => run('BEGIN IMMEDIATE'),
-      commitTransaction: () => run('COMMIT'),
-      // On a full disk SQLite has rolled back already, and saying so would hide the real error.
-      rollbackTransaction: () => run('ROLLBACK').catch(nothing),
+      beginTransaction: () => guarded.begin(),
+      commitTransaction: () => guarded.commit(),
+      rollbackTransaction: () => guarded.rollBack(),
       destroy: () => driver.close(),
     }),
   };
