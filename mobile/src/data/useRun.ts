@@ -18,12 +18,13 @@ export function thisOccasion(device: Device): Occasion {
   return { ...resetLiveClock(device), hourStyle: getHourStyle() };
 }
 
+/** SQLite does not always know that the disk is full, as when it cannot even make its journal. */
 function explain(error: unknown): never {
   if (error instanceof Refusal) throw error;
   throw new Refusal(
     String(error).includes('disk is full')
       ? 'That was not saved, because your phone’s storage is full. Free some space and try again.'
-      : 'That was not saved. Your record is as it was, so please try again.',
+      : 'That was not saved, and your record is as it was. Check that your phone has free space, then try again.',
   );
 }
 
