@@ -25,8 +25,8 @@ export const exportedFiles = (): string[] => [...temporary.keys()];
 
 export const files: ExportFiles = {
   write: (name, content, encoding) =>
-    nativeCall(null, () => keep(name, encoding === 'base64' ? fromBase64(content) : content)),
-  clear: () => nativeCall(null, () => temporary.clear()),
+    nativeCall('files', () => keep(name, encoding === 'base64' ? fromBase64(content) : content)),
+  clear: () => nativeCall('files', () => temporary.clear()),
 };
 
 export const pdf: PdfPrinter = {

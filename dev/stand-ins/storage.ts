@@ -3,10 +3,10 @@ import { nativeCall, nativeChange } from './phone/calls';
 import { phoneState } from './phone/state';
 
 export const flags: FlagStorage = {
-  readAll: () => nativeCall(null, () => ({ ...phoneState.getState().flags })),
+  readAll: () => nativeCall('flags', () => ({ ...phoneState.getState().flags })),
   write: (name, value) =>
-    nativeChange(null, state => ({ flags: { ...state.flags, [name]: value } })),
-  clear: () => nativeChange(null, () => ({ flags: {} })),
+    nativeChange('flags', state => ({ flags: { ...state.flags, [name]: value } })),
+  clear: () => nativeChange('flags', () => ({ flags: {} })),
 };
 
 export const keychain: Keychain = {
