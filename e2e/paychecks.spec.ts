@@ -191,6 +191,7 @@ test('pay over any threshold shows under a calm bar, and follows the clock', asy
       paychecks: [paycheck('2026-12-18', '50'), paycheck('2027-01-01', '140')],
     },
   });
+  await expect(line(page, 'Over by: $40.00, by pay date')).toBeVisible();
   await openTab(page, 'Timer');
   await expect(words(page, 'Over $100 by pay date')).toBeVisible();
   await expect(words(page, /extra paycheck/)).toBeHidden();
@@ -198,6 +199,34 @@ test('pay over any threshold shows under a calm bar, and follows the clock', asy
   await expect(words(page, 'Over $100 by day worked and by pay date')).toBeVisible();
   await openTab(page, 'Month');
   await expect(line(page, /^By pay date, \$140\.00, Over \$100/)).toBeVisible();
+});
+
+test('a bonus and work not yet paid go over together, and every tab says so', async ({
+  page,
+  openApp,
+}) => {
+  const phone = await openApp({
+    now: '2027-01-18 09:00',
+    scenario: {
+      clients: [client(ELM, '100')],
+      sittings: [
+        sitting(ELM, ['2027-01-04 08:00', '2027-01-04 12:00']),
+        sitting(ELM, ['2027-01-18 08:00', null]),
+      ],
+      threshold: { preset: 'trial-work' },
+      paychecks: [{ ...paycheck('2027-01-15', '1000'), periodStart: '2027-01-03' }],
+    },
+  });
+  await expect(line(page, 'To go: $170.00, with your paychecks')).toBeVisible();
+  await openTab(page, 'Timer');
+  await expect(words(page, 'Only $170.00 is left with your paychecks.')).toBeVisible();
+  await phone.advance(2 * 3600);
+  for (const tab of ['Timer', 'Month']) {
+    await openTab(page, tab);
+    await expect(words(page, 'Over $1,270 with your paychecks')).toBeVisible();
+  }
+  await openTab(page, 'Today');
+  await expect(line(page, 'Over by: $30.00, with your paychecks')).toBeVisible();
 });
 
 test('with a preset, a three-paycheck month is announced the month before', async ({

@@ -160,6 +160,9 @@ test('a second past 80 hours makes the ninth month, and the SGA amount is offere
 
   await phone.advance(1);
   await expect(words(page, 'Your trial may be over')).toBeVisible();
+  await tap(page, /^The year/);
+  await tap(page, /^January 2027/);
+  await expect(words(page, 'Your trial may be over')).toBeInViewport();
   await tap(page, 'What follows');
   await expectAccessible(page);
   await tap(page, 'Grace period');
@@ -172,6 +175,32 @@ test('a second past 80 hours makes the ninth month, and the SGA amount is offere
   await expect(row(page, 'Threshold, $1,270')).toBeVisible();
   await tap(page, 'Next month');
   await expect(row(page, 'Threshold, $1,770')).toBeVisible();
+});
+
+test('the count is not read while another tab is in use, and is fresh on return', async ({
+  page,
+  openApp,
+}) => {
+  const phone = await openApp({
+    scenario: {
+      clients: [client('Elm Care', '1300', { kind: 'employee' })],
+      trial: { firstMonth: '2026-01' },
+    },
+  });
+  const reads = async () => (await phone.statements()).filter(sql => sql.includes('trialRulings'));
+  await openTab(page, 'Month');
+  await expect(row(page, 'Trial months, 0 of 9')).toBeVisible();
+  const { length } = await reads();
+  expect(length).toBeGreaterThan(0);
+
+  await openTab(page, 'Timer');
+  await tap(page, /^Start/);
+  await phone.advance(3600);
+  await tap(page, /^Stop/);
+  await expect(button(page, /^Start/)).toBeVisible();
+  expect(await reads()).toHaveLength(length);
+  await openTab(page, 'Month');
+  await expect(row(page, 'Trial months, 1 of 9')).toBeVisible();
 });
 
 test('a year with no published amount asks for one, which can be corrected', async ({

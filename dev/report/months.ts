@@ -1,10 +1,11 @@
 import { formatPlainCents } from '@wagelight/core/money/format';
 import { monthFigures } from '@wagelight/core/month/figures';
 import type { Standing } from '@wagelight/core/month/standing';
+import { countMonthAt } from '@wagelight/core/paychecks/earnings';
 import { monthField, type Month } from '@wagelight/core/time/calendar';
 import type { Moment } from '@wagelight/core/time/instant';
-import { readMonth } from '@wagelight/record/month/readMonth';
-import { readPaidTotals } from '@wagelight/record/paychecks/readPaidTotals';
+import { todayAt } from '@wagelight/core/time/zone';
+import { readMonthPay } from '@wagelight/record/paychecks/readMonthPay';
 import type { Db } from '@wagelight/record/sql/database';
 import { usageError, type Subcommand } from './subcommand';
 
@@ -19,11 +20,9 @@ function printable(standing: Standing): object {
 }
 
 async function readPrintable(db: Db, month: Month, at: Moment): Promise<object> {
-  const { seconds, gross, takeHome, remaining, progress } = monthFigures(
-    await readMonth(db, month),
-    at,
-  );
-  const { paid, byPeriod } = await readPaidTotals(db, month);
+  const pay = await readMonthPay(db, month, todayAt(at));
+  const { seconds, gross, takeHome, remaining, progress } = monthFigures(pay, at);
+  const { paid, byPeriod } = countMonthAt(pay, at.now);
   return {
     month,
     seconds,

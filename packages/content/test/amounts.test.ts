@@ -16,5 +16,5 @@ test.each(PRESET_IDS)('%s has a rising, sourced figure for each year from 2019',
 });
 
 test.each(PRESET_IDS)('%s links to rules that exist', preset => {
-  for (const { ruleId } of PRESETS[preset].rules) expect(findRule(ruleId)?.id).toBe(ruleId);
+  for (const ruleId of PRESETS[preset].ruleIds) expect(findRule(ruleId)?.id).toBe(ruleId);
 });

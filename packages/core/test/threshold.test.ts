@@ -96,6 +96,7 @@ const grossAt = (record, month, instant, stop) =>
 
 const watchOf = (record, month, amount, stop = false) => ({
   work: workAt(record, month, record.at.now, stop),
+  paychecks: [],
   threshold: { label: 'Limit', amount: formatPlainCents(amount), alertAt80: true },
 });
 

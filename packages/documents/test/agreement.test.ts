@@ -1,12 +1,13 @@
 import { monthFigures, progressOf } from '@wagelight/core/month/figures';
-import { monthThreeWays } from '@wagelight/core/paychecks/monthPay';
-import { buildWageReport } from '@wagelight/core/paychecks/wageReport';
+import { countMonthAt } from '@wagelight/core/paychecks/earnings';
+import { asReported } from '@wagelight/core/paychecks/reported';
+import { buildWageReport, wageMonth } from '@wagelight/core/paychecks/wageReport';
 import { addDays, addMonths, monthOf, monthRange } from '@wagelight/core/time/calendar';
-import { readMonth, readWatch } from '@wagelight/record/month/readMonth';
+import { priceWork } from '@wagelight/core/work/pricing';
+import { readWatch } from '@wagelight/record/month/readMonth';
 import { setThreshold } from '@wagelight/record/month/writeThreshold';
 import { savePaycheck } from '@wagelight/record/paychecks/paychecks';
 import { readMonthPay } from '@wagelight/record/paychecks/readMonthPay';
-import { readPaidTotals } from '@wagelight/record/paychecks/readPaidTotals';
 import { readWageSource } from '@wagelight/record/paychecks/readWageSource';
 import fc from 'fast-check';
 import { anyWork, enterWork } from '../../record/test/anyWork';
@@ -69,18 +70,27 @@ test(
     const report = await t.report();
     expect([report.paid, report.byPeriod]).toEqual([t.allPay, t.allPay]);
 
-    for (const { month, figures, paid, byPeriod, clients } of report.months) {
-      const tab = monthFigures(await t.read(readMonth, month), t.phone);
+    for (const reported of report.months) {
+      const { month, figures, paid, byPeriod, clients } = reported;
+      const pay = await t.read(readMonthPay, month, t.day);
+      const tab = monthFigures(pay, t.phone);
       expect(tab).toMatchObject({ gross: figures.cents, seconds: figures.worked.seconds });
       expect(tab.byClient.map(({ gross }) => gross)).toEqual(
         clients.filter(({ days }) => days.length > 0).map(client => client.figures.cents),
       );
-      expect(progressOf(await t.read(readWatch, month), t.phone).gross).toBe(figures.cents);
-      expect(await t.read(readPaidTotals, month)).toEqual({ paid, byPeriod });
-      if (paid + byPeriod > 0) {
-        const { totals } = monthThreeWays(await t.read(readMonthPay, month, t.day), t.phone.now);
-        expect(totals).toEqual({ worked: figures.cents, paid, byPeriod });
-      }
+      expect(progressOf(await t.read(readWatch, month), t.phone)).toEqual({
+        ...tab.progress,
+        gross: figures.cents,
+      });
+      expect(countMonthAt(pay, t.phone.now)).toMatchObject({
+        worked: figures.cents,
+        paid,
+        byPeriod,
+      });
+      // Or Month would say that it had changed as soon as it was reported.
+      expect(asReported(wageMonth(pay, month, priceWork(pay.work, t.phone.now)))).toEqual(
+        asReported(reported),
+      );
     }
 
     for (const { id } of t.clients) {

@@ -30,6 +30,14 @@ test('the PDF names the worker and gives each month three ways', async () => {
     expect(text).toContain(squeezed(words));
 });
 
+test('a report says when its paycheck totals leave out days that were worked', async () => {
+  const t = await testWages();
+  const notices = async () => keptPaper((await t.keep('2027-01')).copy).notices.join();
+  expect(await notices()).not.toContain('some of the days');
+  await t.addSitting(t.clientId, ['2027-01-23 09:00', '2027-01-23 10:00']);
+  expect(await notices()).toContain('No paycheck was logged for some of the days worked');
+});
+
 test('a report for one client holds nothing of another', async () => {
   const t = await testWages();
   const other = await t.addClient('30', 'A/B #1?');

@@ -51,6 +51,17 @@ test('deductions may total 100% and no more, in any month that a change touches'
   expect(await app.read(readOutgoings, 'deduction', '2027-03')).toHaveLength(2);
 });
 
+test('deductions over 100%, as a restored copy may hold, take no more than the gross', async () => {
+  const app = await monthRecord({ hourly: '100' });
+  await app.work(['2027-01-04 08:00', '2027-01-04 18:00']);
+  await app.run(saveOutgoing, cost('300'));
+  await app.driver.execute(
+    `INSERT INTO deductions VALUES ('a', '2027-01', 'Tax', '60'), ('b', '2027-01', 'Dues', '50')`,
+    [],
+  );
+  expect(await app.figures('2027-01')).toMatchObject({ takeHome: 0, remaining: -30000 });
+});
+
 test('an edit holds only until the next dated change', async () => {
   const app = await monthRecord();
   await app.run(saveOutgoing, cost('300', '2026-01', 'rent'));

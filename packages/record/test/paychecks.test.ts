@@ -1,9 +1,8 @@
-import { partIn } from '@wagelight/core/paychecks/split';
+import { paidTotals, partIn } from '@wagelight/core/paychecks/split';
 import { addDays, monthOf, monthRange, monthsThrough } from '@wagelight/core/time/calendar';
 import fc from 'fast-check';
 import { deletePaycheck, savePaycheck } from '../src/paychecks/paychecks';
-import { readPaidTotals } from '../src/paychecks/readPaidTotals';
-import { readPaychecksTouching } from '../src/paychecks/readPaychecks';
+import { readPaychecksCounted, readPaychecksTouching } from '../src/paychecks/readPaychecks';
 import { testRecord } from './testRecord';
 
 const STUB = {
@@ -13,6 +12,9 @@ const STUB = {
   periodStart: '2027-01-24',
   periodEnd: '2027-02-06',
 };
+
+const readPaidTotals = async (db, month) =>
+  paidTotals(await readPaychecksCounted(db, monthRange(month)), monthRange(month));
 
 async function withClient() {
   const phone = await testRecord({ now: '2027-02-15 09:00' });

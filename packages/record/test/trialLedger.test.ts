@@ -1,8 +1,9 @@
 import { addMonths, monthsThrough } from '@wagelight/core/time/calendar';
+import { glanceAt } from '@wagelight/core/trial/glance';
 import { ninthOf } from '@wagelight/core/trial/window';
 import fc from 'fast-check';
 import { readThreshold } from '../src/month/readThreshold';
-import { readTrial, readTrialGlance } from '../src/trial/readTrial';
+import { readTrial } from '../src/trial/readTrial';
 import {
   addRuling,
   leaveTrialAmount,
@@ -134,7 +135,8 @@ test.each([
   [{ threshold: { monthlyAmount: '1100' } }, true],
 ])('with %j, Month shows trial months: %s', async (scenario, isShown) => {
   const t = await trialRecord(scenario);
-  expect((await t.read(readTrialGlance, '2027-01', '2027-06')) !== null).toBe(isShown);
+  const trial = await t.read(readTrial, '2027-06');
+  expect(glanceAt(trial, '2027-01', '2027-06', t.phone.now) !== null).toBe(isShown);
 });
 
 test('the SGA amount takes over after the ninth month, through to this one', async () => {

@@ -106,44 +106,31 @@ describe('earnings', () => {
     expect({ used, toCheck }).toEqual({ used: [], toCheck: 2 });
   });
 
-  test('keep the days under a small bonus until their paycheck is logged', async () => {
-    const bonus = pay('Elm', '100', '2026-03-01', '2026-03-31');
-    expect(await march({ sittings, paychecks: [bonus] })).toMatchObject({
-      earnings: 150_000,
-      hasExtraPay: true,
-    });
-    const paychecks = [bonus, pay('Elm', '1390', '2026-03-08', '2026-03-21')];
-    expect(await march({ sittings, paychecks })).toMatchObject({
-      earnings: 149_000,
-      hasExtraPay: false,
-    });
-  });
+  test.each([
+    ['0', 70, 0, ['days-worked']],
+    ['100', 70, 10_000, ['days-worked']],
+    ['800', 70, 80_000, ['days-worked']],
+    ['800', 25, 80_000, []],
+  ])(
+    'take $%s in place of %i hours, and the clock only warns',
+    async (gross, hours, earnings, doubts) => {
+      expect(
+        await march({
+          sittings: work('Elm', '2026-03-10', hours),
+          paychecks: [pay('Elm', gross, '2026-03-01', '2026-03-31')],
+        }),
+      ).toMatchObject({ earnings, fromClock: 0, reasons: [], doubts });
+    },
+  );
 
-  test('judge a yearly bonus by its whole year, even from a later first month', async () => {
-    expect(
-      await march({
-        trial: { firstMonth: '2026-03' },
-        sittings: [...work('Elm', '2026-01-05', 100), ...sittings],
-        paychecks: [pay('Elm', '1460', '2026-01-01', '2026-12-31')],
-      }),
-    ).toMatchObject({ byPeriod: 12_400, fromClock: 140_000 });
+  test('cover a period’s first and last day, and no others', async () => {
+    const paychecks = [pay('Elm', '1', '2026-03-11', '2026-03-15')];
+    expect(await march({ sittings, paychecks })).toMatchObject({ earnings: 40_100 });
   });
 
   test('take a paycheck and its correction together', async () => {
     const paychecks = ['690', '680'].map(gross => pay('Elm', gross, '2026-03-08', '2026-03-21'));
     expect(await march({ sittings, paychecks })).toMatchObject({ earnings: 137_000 });
-  });
-
-  test.each([
-    ['well under', 70, ['days-worked', 'missing-paycheck']],
-    ['well over', 25, ['missing-paycheck']],
-  ])('are in doubt when pay is %s the clock', async (_, hours, doubts) => {
-    expect(
-      await march({
-        sittings: work('Elm', '2026-03-10', hours),
-        paychecks: [pay('Elm', '800', '2026-03-01', '2026-03-31')],
-      }),
-    ).toMatchObject({ earnings: 80_000, reasons: [], doubts });
   });
 
   test('reach into months that pay was logged ahead for', async () => {

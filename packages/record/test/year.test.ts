@@ -24,8 +24,8 @@ test('each month is held against its own amount', async () => {
     [124_000, 'reached'],
     [121_000, 'over'],
     [169_000, 'under'],
-    [169_000, 'over-by-period'],
-    [169_000, 'over-by-pay-date'],
+    [169_000, 'byPeriod'],
+    [169_000, 'paid'],
   ]);
   expect(totals).toEqual({ gross: 496_000, seconds: 248 * 3600, scale: 169_000 });
 });

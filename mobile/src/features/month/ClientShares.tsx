@@ -1,16 +1,14 @@
 import { formatCents } from '@wagelight/core/money/format';
 import type { MonthFigures } from '@wagelight/core/month/figures';
 import { formatDuration, speakDuration } from '@wagelight/core/time/format';
-import { RADIUS } from '@wagelight/theme/metrics';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { themedStyles } from '../../ui/theme';
+import { Bar } from './Bar';
 
 export function ClientShares({ figures }: { figures: MonthFigures }): ReactElement {
-  const styles = useStyles();
   return (
     <Card label="Gross by client">
       <Column gap="md">
@@ -33,13 +31,7 @@ export function ClientShares({ figures }: { figures: MonthFigures }): ReactEleme
                 {formatCents(gross)}
               </Text>
             </Row>
-            {figures.byClient.length > 1 && (
-              <View style={styles.track}>
-                <View
-                  style={[styles.share, { width: `${(100 * gross) / (figures.gross || 1)}%` }]}
-                />
-              </View>
-            )}
+            {figures.byClient.length > 1 && <Bar value={gross} scale={figures.gross} />}
           </Column>
         ))}
       </Column>
@@ -47,8 +39,4 @@ export function ClientShares({ figures }: { figures: MonthFigures }): ReactEleme
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  words: { rowGap: 0 },
-  track: { borderRadius: RADIUS.pill, backgroundColor: colors.track },
-  share: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary.solid },
-}));
+const styles = StyleSheet.create({ words: { rowGap: 0 } });

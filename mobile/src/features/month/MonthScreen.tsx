@@ -1,9 +1,10 @@
 import { formatShortAmount } from '@wagelight/core/money/format';
 import type { MonthSource } from '@wagelight/core/month/figures';
 import { totalOf } from '@wagelight/core/month/outgoings';
+import type { MonthPay } from '@wagelight/core/paychecks/monthPay';
 import { count } from '@wagelight/core/text';
-import { monthOf, yearOf } from '@wagelight/core/time/calendar';
-import { readMonth } from '@wagelight/record/month/readMonth';
+import { monthOf, yearOf, type Month } from '@wagelight/core/time/calendar';
+import { readMonthPay } from '@wagelight/record/paychecks/readMonthPay';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
@@ -16,16 +17,41 @@ import { IconButton } from '../../ui/IconButton';
 import { LinkRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { TabPage } from '../../ui/TabPage';
+import { ExtraPaychecks } from '../paychecks/ExtraPaychecks';
 import { MonthPaychecks } from '../paychecks/MonthPaychecks';
-import { PaycheckWarnings } from '../paychecks/PaycheckWarnings';
+import { PayWarning } from '../paychecks/PayWarning';
+import { ChangeNotice } from '../paychecks/reports/ChangeNotice';
+import { ThreeWaysCard } from '../paychecks/ThreeWaysCard';
 import { MonthYearLinks } from '../year/MonthYearLinks';
+import { NineNotice } from '../year/trial/NineNotice';
+import { useTrialGlance, type TrialGlance } from '../year/trial/useTrialGlance';
 import { MissingFigure } from './MissingFigure';
-import { showMonth, useMonthOnView } from './monthOnView';
+import { showMonth, useMonthOnView, useMonthOpenings } from './monthOnView';
 import { MonthTotals } from './MonthTotals';
 import { OUTGOING_KINDS } from './outgoingKinds';
 
-function MonthSettings({ source }: { source: MonthSource }): ReactElement {
-  const { month, threshold, outgoings } = source;
+function MonthNotices({ pay, query, glance }: TrialGlance & { pay: MonthPay }): ReactElement {
+  const { month, threshold } = pay;
+  const navigation = useAppNavigation();
+  return (
+    <>
+      {query.data && glance?.ninth && (
+        <NineNotice
+          ninth={glance.ninth}
+          history={query.data.history}
+          onReadMore={() => navigation.navigate('TrialMonths')}
+        />
+      )}
+      {threshold && <MissingFigure threshold={threshold} year={yearOf(month)} />}
+      {threshold && <PayWarning watch={{ ...pay, threshold }} />}
+      <ChangeNotice pay={pay} />
+      <ExtraPaychecks extras={pay.extraPaychecks} />
+    </>
+  );
+}
+
+function MonthSettings({ month, source }: { month: Month; source: MonthSource }): ReactElement {
+  const { threshold, outgoings } = source;
   const navigation = useAppNavigation();
   return (
     <RowCard>
@@ -56,10 +82,13 @@ function MonthSettings({ source }: { source: MonthSource }): ReactElement {
 
 export function MonthScreen(): ReactElement {
   const month = useMonthOnView();
-  const thisMonth = monthOf(useToday());
-  const query = useRecordQuery(readMonth, month);
+  const today = useToday();
+  const thisMonth = monthOf(today);
+  const query = useRecordQuery(readMonthPay, month, today);
+  const trial = useTrialGlance(month);
   return (
     <TabPage
+      key={useMonthOpenings()}
       eyebrow="Gross to remaining"
       title="Month"
       showsMoney
@@ -76,17 +105,16 @@ export function MonthScreen(): ReactElement {
     >
       <MonthPicker value={month} onChange={showMonth} />
       <Loaded query={query}>
-        {source => (
+        {pay => (
           <>
-            {source.threshold && (
-              <MissingFigure threshold={source.threshold} year={yearOf(source.month)} />
-            )}
-            <PaycheckWarnings month={source.month} />
-            <MonthTotals source={source}>
-              <MonthSettings source={source} />
-              <MonthPaychecks month={source.month} />
+            <MonthNotices pay={pay} {...trial} />
+            <MonthTotals source={pay}>
+              {/* Links take the month picked, since `pay` is the one before until it is read. */}
+              <MonthSettings month={month} source={pay} />
+              <MonthPaychecks month={month} pay={pay} />
+              <MonthYearLinks source={pay} {...trial} />
+              <ThreeWaysCard pay={pay} />
             </MonthTotals>
-            <MonthYearLinks month={source.month} />
           </>
         )}
       </Loaded>

@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { RowCard } from '../../ui/Card';
 import { ChoiceRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
 import { MissingFigure } from './MissingFigure';
 
 interface InYear {
@@ -72,6 +73,10 @@ export function PresetChoices({
           />
         </RowCard>
       </View>
+      <Text variant="small" ink="muted">
+        The first three are for people on disability insurance (SSDI). Supplemental Security Income
+        (SSI) has no trial months, and wages well under these amounts can lower it.
+      </Text>
       {chosen && <PresetSource figures={figures} year={year} preset={chosen} />}
     </>
   );

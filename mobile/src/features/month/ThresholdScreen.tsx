@@ -1,3 +1,4 @@
+import { PRESETS } from '@wagelight/content/amounts/presets';
 import { NEAR_PERCENT, thresholdIn } from '@wagelight/core/month/threshold';
 import { reachOfChange } from '@wagelight/core/month/words';
 import { yearOf, type Month } from '@wagelight/core/time/calendar';
@@ -23,8 +24,8 @@ import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
 import { NotificationTrouble } from '../settings/NotificationTrouble';
 import { PresetChoices } from './PresetChoices';
-import { PresetRules } from './PresetRules';
 import { RemoveButton } from './RemoveButton';
+import { RuleLinks } from './RuleLinks';
 import { useThresholdForm } from './useThresholdForm';
 
 const TITLE = 'Threshold';
@@ -95,7 +96,13 @@ function ThresholdForm({ month, setup }: { month: Month; setup: ThresholdSetup }
           ]}
         />
       )}
-      {preset && <PresetRules preset={preset} />}
+      {preset && (
+        <RuleLinks
+          title="The rules behind it"
+          note="Only Social Security decides whether a month counts."
+          ids={PRESETS[preset].ruleIds}
+        />
+      )}
       {replaced && (
         <RemoveButton
           noun="threshold"

@@ -1,14 +1,16 @@
 import { formatCents, formatShortAmount } from '@wagelight/core/money/format';
 import { progressOf, type Progress, type Watch } from '@wagelight/core/month/figures';
+import { payStanding, type PayStanding } from '@wagelight/core/paychecks/warning';
 import { monthOf } from '@wagelight/core/time/calendar';
 import { formatDuration, speakDuration } from '@wagelight/core/time/format';
+import { hoursWarning } from '@wagelight/core/trial/words';
 import type { Client } from '@wagelight/core/work/client';
 import { readWatchAndClient } from '@wagelight/record/month/readMonth';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement, ReactNode } from 'react';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useToday } from '../../store/liveClock';
-import { useLiveWords } from '../../store/useLive';
+import { useLive, useLiveWords } from '../../store/useLive';
 import { StatTile } from '../../ui/StatTile';
 import { toneOf } from './ThresholdBar';
 import { useTimeLeft } from './useTimeLeft';
@@ -17,13 +19,17 @@ interface ToGoProps {
   watch: Watch;
   client: Client;
   progress: Progress;
+  pay: PayStanding | null;
 }
 
-function ToGoTile({ watch, client, progress }: ToGoProps): ReactElement {
+function ToGoTile({ watch, client, progress, pay }: ToGoProps): ReactElement {
   const { seconds, hourly, isOverIfStopped } = useTimeLeft(watch, client);
-  const value = formatCents(progress.gap);
+  const hours = useLive(now => hoursWarning(watch, now)?.title);
+  const value = formatCents((pay ?? progress).gap);
   const hint = (duration: typeof formatDuration): string => {
     if (isOverIfStopped) return 'Over once rounded';
+    if (hours) return hours;
+    if (pay) return pay.way;
     if (seconds === null) return `to ${formatShortAmount(watch.threshold.amount)}`;
     return `${duration(seconds)} at ${formatShortAmount(hourly)}`;
   };
@@ -31,7 +37,7 @@ function ToGoTile({ watch, client, progress }: ToGoProps): ReactElement {
     <StatTile
       label="To go"
       icon={Gauge}
-      tone={isOverIfStopped || toneOf(progress) === 'warning' ? 'warning' : undefined}
+      tone={isOverIfStopped || hours ? 'warning' : toneOf({ progress, pay })}
       value={value}
       hint={hint(formatDuration)}
       spoken={`${value}, ${hint(speakDuration)}, ${watch.threshold.label}`}
@@ -39,25 +45,19 @@ function ToGoTile({ watch, client, progress }: ToGoProps): ReactElement {
   );
 }
 
-function WatchTile({ watch, client }: Omit<ToGoProps, 'progress'>): ReactElement {
+function WatchTile({ watch, client }: Pick<ToGoProps, 'watch' | 'client'>): ReactElement {
   const progress = useLiveWords(at => progressOf(watch, at));
+  const pay = useLive(now => payStanding(watch, now));
+  const { state } = progress.standing;
   const amount = formatShortAmount(watch.threshold.amount);
-  const look = { icon: Gauge, tone: 'warning' } as const;
-  switch (progress.standing.state) {
-    case 'over':
-      return (
-        <StatTile
-          {...look}
-          label="Over by"
-          value={formatCents(progress.gap)}
-          hint={`above ${amount}`}
-        />
-      );
-    case 'reached':
-      return <StatTile {...look} label="Reached" value={amount} hint="exactly, not over" />;
-    default:
-      return <ToGoTile watch={watch} client={client} progress={progress} />;
-  }
+  const warn = (label: string, value: string, hint: string): ReactElement => (
+    <StatTile icon={Gauge} tone="warning" label={label} value={value} hint={hint} />
+  );
+
+  if (state === 'over') return warn('Over by', formatCents(progress.gap), `above ${amount}`);
+  if (pay?.state === 'over') return warn('Over by', formatCents(pay.gap), pay.way);
+  if (state === 'reached') return warn('Reached', amount, 'exactly, not over');
+  return <ToGoTile watch={watch} client={client} progress={progress} pay={pay} />;
 }
 
 export function ThresholdTile({ otherwise }: { otherwise: ReactNode }): ReactNode {

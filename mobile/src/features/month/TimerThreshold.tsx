@@ -1,6 +1,7 @@
 import { formatCents, formatShortAmount } from '@wagelight/core/money/format';
 import { progressOf, type Watch } from '@wagelight/core/month/figures';
 import { timeLeftWords } from '@wagelight/core/month/words';
+import { payStanding } from '@wagelight/core/paychecks/warning';
 import { monthOf, yearOf } from '@wagelight/core/time/calendar';
 import { formatDuration, speakDuration } from '@wagelight/core/time/format';
 import type { Client } from '@wagelight/core/work/client';
@@ -14,7 +15,7 @@ import { Divider } from 'react-native-paper';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useToday } from '../../store/liveClock';
-import { useLiveWords } from '../../store/useLive';
+import { useLive, useLiveWords } from '../../store/useLive';
 import { RowCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
@@ -22,10 +23,10 @@ import { LinkRow } from '../../ui/ListRow';
 import { NotLoaded } from '../../ui/Loaded';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { PaycheckWarnings } from '../paychecks/PaycheckWarnings';
 import { MissingFigure } from './MissingFigure';
 import { StandingLine } from './StandingLine';
 import { ThresholdBar } from './ThresholdBar';
+import { TimerWarnings } from './TimerWarnings';
 import { useTimeLeft } from './useTimeLeft';
 
 interface Watched {
@@ -56,6 +57,7 @@ function HoursLeft({ watch, client }: Watched): ReactElement {
 function ThresholdCard({ watch, client, onEdit }: Watched & { onEdit: () => void }): ReactElement {
   const { label, amount, meaning } = watch.threshold;
   const progress = useLiveWords(at => progressOf(watch, at));
+  const pay = useLive(now => payStanding(watch, now));
   const gross = formatCents(progress.gross);
   const ofAmount = `of ${formatShortAmount(amount)}`;
   return (
@@ -80,11 +82,16 @@ function ThresholdCard({ watch, client, onEdit }: Watched & { onEdit: () => void
           </Row>
         </Tappable>
         <Column gap="xs" style={styles.body}>
-          <ThresholdBar progress={progress} />
-          <PaycheckWarnings month={monthOf(watch.work.range.from)} />
+          <ThresholdBar progress={progress} pay={pay} />
+          <TimerWarnings watch={watch} />
           <Column>
             <StandingLine progress={progress} />
             {progress.gross < progress.amount && <HoursLeft watch={watch} client={client} />}
+            {pay?.state === 'near' && (
+              <Text variant="small" ink="warning" weight="bold">
+                Only {formatCents(pay.gap)} is left {pay.way}.
+              </Text>
+            )}
           </Column>
           {meaning !== '' && (
             <>

@@ -8,15 +8,16 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { Bar } from './Bar';
-import { useOpenMonth } from './useOpenMonth';
+import { Bar } from '../month/Bar';
+import { useOpenMonth } from '../month/monthOnView';
 
 const SIDE_WORDS: Record<Side, (amount: string) => string> = {
   under: amount => `Under ${amount}`,
   reached: amount => `Exactly ${amount}, not over`,
   over: amount => `Over ${amount}`,
-  'over-by-period': amount => `Paychecks for these days are over ${amount}`,
-  'over-by-pay-date': amount => `Paychecks dated this month are over ${amount}`,
+  byPeriod: amount => `Paychecks for these days are over ${amount}`,
+  paid: amount => `Paychecks dated this month are over ${amount}`,
+  earnings: amount => `Over ${amount} with your paychecks`,
 };
 
 export function MonthBar({ figures, scale }: { figures: YearMonth; scale: Cents }): ReactElement {
@@ -24,6 +25,7 @@ export function MonthBar({ figures, scale }: { figures: YearMonth; scale: Cents 
   const openMonth = useOpenMonth();
   const standing = threshold && side && SIDE_WORDS[side](formatShortAmount(threshold.amount));
   const spoken = [formatMonth(month), formatCents(gross), speakDuration(seconds), standing];
+  const needsNotice = side !== null && side !== 'under';
   const look = seconds > 0 ? ({ weight: 'bold' } as const) : ({ ink: 'muted' } as const);
   return (
     <Tappable
@@ -44,8 +46,8 @@ export function MonthBar({ figures, scale }: { figures: YearMonth; scale: Cents 
           {formatCents(gross)}
         </Text>
       </Row>
-      <Bar value={gross} scale={scale} limit={amount} />
-      {standing !== null && side !== 'under' && (
+      <Bar value={gross} scale={scale} mark={amount} tone={needsNotice ? 'warning' : 'primary'} />
+      {needsNotice && (
         <Text variant="caption" weight="bold" ink="warning">
           {standing}
         </Text>

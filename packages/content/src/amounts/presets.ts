@@ -7,31 +7,26 @@ export interface Preset {
   /** A first wording of what reaching it means, for the user to change. */
   meaning: string;
   /** The rules in Measures that explain it. */
-  rules: { ruleId: string; title: string }[];
+  ruleIds: string[];
 }
-
-const SGA_RULE = { ruleId: 'sga', title: 'Substantial gainful activity' };
 
 export const PRESETS: Record<PresetId, Preset> = {
   'trial-work': {
     label: 'Trial Work Period',
     summary: 'Nine months to try working',
     meaning: 'Going over may use one of my nine trial months.',
-    rules: [
-      { ruleId: 'trial-work-period', title: 'How trial months work' },
-      { ruleId: 'more-than-not-at-least', title: 'More than, not at least' },
-    ],
+    ruleIds: ['trial-work-period', 'more-than-not-at-least', 'eighty-hours'],
   },
   sga: {
     label: 'SGA',
     summary: 'Substantial gainful activity',
     meaning: 'Going over may count as substantial work.',
-    rules: [SGA_RULE],
+    ruleIds: ['sga', 'disability-work-costs'],
   },
   'sga-blind': {
     label: 'SGA (blind)',
     summary: 'Substantial gainful activity, if you are blind',
     meaning: 'Going over may count as substantial work.',
-    rules: [SGA_RULE, { ruleId: 'blind-amount', title: 'The amount for blindness' }],
+    ruleIds: ['sga', 'blind-amount', 'disability-work-costs'],
   },
 };

@@ -1,6 +1,8 @@
 import { formatShortAmount } from '../money/format';
 import { linkTo } from '../notifications/links';
 import type { PlannedNotification } from '../notifications/planned';
+import { countMonthAt } from '../paychecks/earnings';
+import { payAboveClock } from '../paychecks/warning';
 import { count } from '../text';
 import { monthOf } from '../time/calendar';
 import { MINUTE, SECOND, type Instant, type Moment } from '../time/instant';
@@ -28,9 +30,10 @@ function warningWords(left: number, name: string): { title: string; body: string
 
 /** A month's two alerts, if the clock runs on. One whose time has passed has already fired. */
 export function thresholdAlerts(
-  { work, threshold }: Watch,
+  watch: Watch,
   at: Moment & { withDetails: boolean },
 ): PlannedNotification[] {
+  const { work, threshold } = watch;
   const { running } = work;
   const client = work.clients.find(({ id }) => id === running?.clientId);
   if (!threshold.alertAt80 || !running || !client || breakStart(running) !== null) return [];
@@ -57,14 +60,18 @@ export function thresholdAlerts(
     });
   }
 
-  const reachesAt = course.firstMeeting(amount);
-  const wasOver = reachesAt === course.start && course.firstMeeting(amount + 1) === course.start;
-  if (reachesAt !== null && !wasOver) {
+  // Paychecks above the clock's figure leave less to earn, so they bring the warning forward.
+  const lowered = amount - payAboveClock(watch, countMonthAt(watch, course.start));
+  const limit = [lowered, amount].find(each => course.grossAtStart <= each);
+  const reachesAt = limit === undefined ? null : course.firstMeeting(limit);
+  if (reachesAt !== null) {
     const warnAt = Math.max(reachesAt - WARNING, earliest);
+    const { title, body } = warningWords(reachesAt - warnAt, name);
     alerts.push({
       id: `threshold-warning-${month}`,
       at: warnAt,
-      ...warningWords(reachesAt - warnAt, name),
+      title,
+      body: limit === amount ? body : `${body} That counts your paychecks.`,
       link,
     });
   }

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
 import type { Id } from '../id';
 import { Exact, Money, type Cents } from '../money/money';
+import type { Paycheck } from '../paychecks/paycheck';
 import { daysOf, type Month } from '../time/calendar';
 import type { Moment } from '../time/instant';
 import { todayAt } from '../time/zone';
@@ -10,9 +11,10 @@ import { totalOf, type Outgoing, type OutgoingKind } from './outgoings';
 import { standingOf, type Standing } from './standing';
 import { centsOf, type Threshold } from './threshold';
 
-/** A month's work for all clients, and the amount that it is held against. */
+/** A month's work and pay for all clients, and the amount that they are held against. */
 export interface Watch {
   work: Work;
+  paychecks: Paycheck[];
   threshold: Threshold;
 }
 
@@ -51,7 +53,12 @@ export interface MonthFigures {
   climb: Cents[];
 }
 
-function progressWith(priced: Priced[], gross: Cents, watch: Watch, at: Moment): Progress {
+function progressWith(
+  priced: Priced[],
+  gross: Cents,
+  watch: Omit<Watch, 'paychecks'>,
+  at: Moment,
+): Progress {
   const amount = centsOf(watch.threshold);
   const standing = standingOf({ priced, gross }, amount, watch.work.range, todayAt(at));
   return { gross, amount, gap: Math.abs(amount - gross), standing };
@@ -98,7 +105,9 @@ export function monthFigures(
   const priced = priceWork(work, at.now);
   const exactGross = grossOf(priced);
   const gross = exactGross.cents();
-  const takeHome = exactGross.times(new Exact(100).minus(totalOf(outgoings.deduction)).div(100));
+  // The forms refuse more than 100%, but a restored copy has not been through them.
+  const deducted = Exact.min(100, totalOf(outgoings.deduction));
+  const takeHome = exactGross.times(new Exact(100).minus(deducted).div(100));
   return {
     seconds: secondsOf(priced),
     gross,

@@ -12,6 +12,8 @@ import type { Stint } from '../work/slices';
 export interface Course {
   /** When the task under way began, or would begin. */
   start: Instant;
+  /** What a stop at `start` would leave. */
+  grossAtStart: Cents;
   incrementMinutes: number | null;
   /** The first instant from `start` on at which a stop leaves this much, if any in the month. */
   firstMeeting(gross: Cents): Instant | null;
@@ -41,12 +43,14 @@ export function workingOn(work: Work<Stint>, client: Client, at: Moment): Course
   );
   const grossAt = (stop: Instant): Cents =>
     rest.plus(grossOf(priceWork(week, stop, AS_IF_STOPPED))).cents();
+  const grossAtStart = grossAt(start);
 
   return {
     start,
+    grossAtStart,
     incrementMinutes: inForce(client.payRules, day)?.incrementMinutes ?? null,
     firstMeeting(gross) {
-      if (grossAt(start) >= gross) return start;
+      if (grossAtStart >= gross) return start;
       if (grossAt(monthEnd) < gross) return null;
       let [short, enough] = [start, monthEnd];
       while (enough - short > SECOND) {

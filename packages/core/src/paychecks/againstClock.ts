@@ -2,17 +2,11 @@ import { groupBy, sumBy } from '../collections';
 import type { Cents } from '../money/money';
 import { holds } from '../time/calendar';
 import type { Instant } from '../time/instant';
-import { grossOf, priceWork, secondsOf, type Work } from '../work/pricing';
-import type { Stint } from '../work/slices';
+import { grossOf, priceWork, secondsOf } from '../work/pricing';
+import type { WorkAndPay } from './earnings';
 import { periodOf, type Paycheck } from './paycheck';
 
 export type ComparedPaycheck = Omit<Paycheck, 'payDate' | 'net'>;
-
-/** The work and the paychecks of the days that are to be compared. */
-export interface ClockSource {
-  work: Work<Stint>;
-  paychecks: Paycheck[];
-}
 
 /** What the timesheet holds for a paycheck's client and period. */
 export interface AgainstClock {
@@ -26,7 +20,7 @@ export interface AgainstClock {
 
 /** Prices the work once, to compare any number of paychecks with it. */
 export function againstClock(
-  { work, paychecks }: ClockSource,
+  { work, paychecks }: WorkAndPay,
   now: Instant,
 ): (paycheck: ComparedPaycheck) => AgainstClock {
   const workOf = groupBy(priceWork(work, now), ({ piece }) => piece.clientId);

@@ -1,22 +1,23 @@
 import type { Id } from '../id';
 import type { Cents } from '../money/money';
-import { centsOf, type Threshold } from '../month/threshold';
+import type { MonthSource } from '../month/figures';
+import { centsOf } from '../month/threshold';
 import type { Instant } from '../time/instant';
-import { grossOf, priceWork } from '../work/pricing';
+import { priceWork } from '../work/pricing';
+import { countMonth, countMonthAt } from './earnings';
 import type { ExtraPaycheck } from './extraPaycheck';
+import type { Paycheck } from './paycheck';
 import { outdatedReport, type LoggedReport, type MonthAsReported } from './reported';
-import { paidTotals } from './split';
-import { WAYS, waysOverAlone, type ThreeWays, type Way } from './threeWays';
-import { buildWageReport, type WageSource } from './wageReport';
+import { WAYS, type ThreeWays, type Way } from './threeWays';
+import { wageMonth } from './wageReport';
 
 export type ClientExtraPaycheck = ExtraPaycheck & { clientId: Id; clientName: string };
 export type MonthReport = LoggedReport & MonthAsReported;
 
-/** What the record holds about one month's pay. */
-export interface MonthPay {
-  source: WageSource;
-  threshold: Threshold | null;
-  /** Whether the user follows a Social Security preset or, as on SSI, logs reports without one. */
+/** A month, with what the record holds about its pay. */
+export interface MonthPay extends MonthSource {
+  /** Those dated in the month, or for any of its days. */
+  paychecks: Paycheck[];
   isOnBenefits: boolean;
   extraPaychecks: ClientExtraPaycheck[];
   /** Latest first. */
@@ -25,30 +26,16 @@ export interface MonthPay {
 
 export interface MonthThreeWays {
   totals: ThreeWays;
-  /** Empty unless the totals fall on different sides of the threshold. */
+  /** Those above the threshold. Exactly the amount is not. */
   over: Way[];
 }
 
-/** For one client, or with null for all. */
-function totalsOf({ work, paychecks }: WageSource, now: Instant, only: Id | null): ThreeWays {
-  const counts = ({ clientId }: { clientId: Id }): boolean => only === null || clientId === only;
-  return {
-    worked: grossOf(priceWork(work, now).filter(({ piece }) => counts(piece))).cents(),
-    ...paidTotals(paychecks.filter(counts), work.range),
-  };
-}
-
 /** Null while no paycheck counts toward the month, when two of the ways would say nothing. */
-export function monthThreeWays(
-  { source, threshold }: MonthPay,
-  now: Instant,
-): MonthThreeWays | null {
-  if (source.paychecks.length === 0) return null;
-  const totals = totalsOf(source, now, null);
-  return {
-    totals,
-    over: threshold ? waysOverAlone(totals, centsOf(threshold)) : [],
-  };
+export function monthThreeWays(pay: MonthPay, now: Instant): MonthThreeWays | null {
+  if (pay.paychecks.length === 0) return null;
+  const totals = countMonthAt(pay, now);
+  const amount = pay.threshold ? centsOf(pay.threshold) : Infinity;
+  return { totals, over: WAYS.filter(way => totals[way] > amount) };
 }
 
 export interface ChangeSinceReport {
@@ -57,15 +44,20 @@ export interface ChangeSinceReport {
   totals: { way: Way; reported: Cents; present: Cents }[];
 }
 
-export function changeSinceReport(
-  { source, reports }: MonthPay,
-  now: Instant,
-): ChangeSinceReport | null {
-  const month = reports.length > 0 && buildWageReport(source, now).months[0];
-  const report = month && outdatedReport(reports, month);
+export function changeSinceReport(pay: MonthPay, now: Instant): ChangeSinceReport | null {
+  const { month, work, paychecks, reports } = pay;
+  if (reports.length === 0) return null;
+  const priced = priceWork(work, now);
+  const report = outdatedReport(reports, wageMonth(pay, month, priced));
   if (!report) return null;
 
-  const present = totalsOf(source, now, report.clientId);
+  const isReported = ({ clientId }: { clientId: Id }): boolean =>
+    report.clientId === null || clientId === report.clientId;
+  const present = countMonth(
+    priced.filter(({ piece }) => isReported(piece)),
+    paychecks.filter(isReported),
+    work.range,
+  );
   const totals = WAYS.filter(way => report[way] !== present[way]).map(way => ({
     way,
     reported: report[way],

@@ -20,9 +20,3 @@ export const WAY_NAMES: Record<Way, string> = {
 export function threeWaysOf({ figures, paid, byPeriod }: WageTotals): ThreeWays {
   return { worked: figures.cents ?? 0, paid, byPeriod };
 }
-
-/** The ways that are over the amount while another is not. Exactly the amount is not over. */
-export function waysOverAlone(totals: ThreeWays, amount: Cents): Way[] {
-  const over = WAYS.filter(way => totals[way] > amount);
-  return over.length === WAYS.length ? [] : over;
-}

@@ -11,19 +11,18 @@ import {
 import type { Instant } from '../time/instant';
 import type { Client } from '../work/client';
 import { rowFigures, sumFigures, type Figures } from '../work/figures';
-import { priceWork, type Priced, type Work } from '../work/pricing';
+import { priceWork, type Priced } from '../work/pricing';
 import type { Stint } from '../work/slices';
+import { isCovered, type WorkAndPay } from './earnings';
 import type { Paycheck } from './paycheck';
 import type { ReportScope } from './scope';
 import { paidTotals, periodDaysIn, type PaidTotals } from './split';
 
 /** What the record holds for a scope. */
-export interface WageSource {
+export interface WageSource extends WorkAndPay {
   scope: ReportScope;
   /** Empty if not set. */
   workerName: string;
-  work: Work<Stint>;
-  paychecks: Paycheck[];
 }
 
 /** The same money three ways: `figures` is by day worked. */
@@ -53,6 +52,8 @@ export interface WageMonth extends WageTotals {
   month: Month;
   /** Only those with work or pay in the month. */
   clients: WageClient[];
+  /** Whether any day worked is outside the periods of its client's paychecks. */
+  hasUncoveredWork: boolean;
 }
 
 /** The one tree behind the preview, the PDF and the copy that is kept. */
@@ -71,7 +72,7 @@ export function sumTotals(rows: readonly WageTotals[]): WageTotals {
   };
 }
 
-function toMonth(source: WageSource, month: Month, priced: Priced<Stint>[]): WageMonth {
+export function wageMonth(source: WorkAndPay, month: Month, priced: Priced<Stint>[]): WageMonth {
   const range = monthRange(month);
   // Rounding starts afresh, so that a month has the same total in a report of any length.
   const nextFigures = rowFigures(true);
@@ -105,7 +106,8 @@ function toMonth(source: WageSource, month: Month, priced: Priced<Stint>[]): Wag
   const clients = source.work.clients
     .map(toClient)
     .filter(client => client.days.length + client.received.length + client.covering.length > 0);
-  return { month, clients, ...sumTotals(clients) };
+  const hasUncoveredWork = priced.some(({ piece }) => !isCovered(piece, covering));
+  return { month, clients, hasUncoveredWork, ...sumTotals(clients) };
 }
 
 /** Month › client › days and paychecks, counted up to `now`. */
@@ -114,7 +116,7 @@ export function buildWageReport(source: WageSource, now: Instant): WageReport {
   const priced = priceWork(work, now);
   const workIn = groupBy(priced, ({ piece }) => monthOf(piece.day));
   const months = monthsThrough(scope.firstMonth, scope.lastMonth).map(month =>
-    toMonth(source, month, workIn.get(month) ?? []),
+    wageMonth(source, month, workIn.get(month) ?? []),
   );
   return {
     scope,

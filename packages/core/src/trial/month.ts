@@ -1,47 +1,22 @@
 import { groupBy } from '../collections';
-import { Money, type Cents } from '../money/money';
+import { Money } from '../money/money';
 import { figureFor, type PresetFigures, type YearFigure } from '../month/threshold';
-import type { Paycheck } from '../paychecks/paycheck';
-import { paidTotals, type PaidTotals } from '../paychecks/split';
-import {
-  holds,
-  monthOf,
-  monthRange,
-  monthsThrough,
-  yearOf,
-  type DayRange,
-  type Month,
-} from '../time/calendar';
+import { countMonth, type MonthCount, type WorkAndPay } from '../paychecks/earnings';
+import { holds, monthOf, monthRange, monthsThrough, yearOf, type Month } from '../time/calendar';
 import type { Instant } from '../time/instant';
-import { grossOf, priceWork, secondsOf, type Work } from '../work/pricing';
-import type { Stint } from '../work/slices';
-import { coverOf } from './cover';
-
-export const EIGHTY_HOURS = 80 * 3600;
+import { priceWork } from '../work/pricing';
+import { EIGHTY_HOURS, secondsFor } from './hours';
 
 /** What the record holds for some whole months. They can be judged at any moment without SQL. */
-export interface TrialSource {
-  range: DayRange;
-  /** Over the range, and the whole period of each paycheck. */
-  work: Work<Stint>;
-  paychecks: Paycheck[];
+export interface TrialSource extends WorkAndPay {
   figures: PresetFigures;
 }
 
-interface MonthFacts extends PaidTotals {
+/** Only `earnings` can make a month count. `paid` and `worked` warn. */
+interface MonthFacts extends MonthCount {
   month: Month;
   /** The trial work amount. It is another year's when the app has none for this one. */
   figure: YearFigure;
-  /** Paychecks by period, plus `fromClock`. */
-  earnings: Cents;
-  /** The clock's figure for days that no paycheck covers. */
-  fromClock: Cents;
-  /** Whether some of those days lie in the period of a paycheck that is taken for a bonus. */
-  hasExtraPay: boolean;
-  /** The clock's figure for days whose only paycheck is far from it. */
-  inDoubt: Cents;
-  /** The clock's figure for every day. Like `paid`, it only warns. */
-  worked: Cents;
   selfEmployedSeconds: number;
   /** For clients not yet marked as employer or customer. */
   unmarkedSeconds: number;
@@ -50,7 +25,7 @@ interface MonthFacts extends PaidTotals {
 /** Why a month may count. */
 export type Reason = 'earnings' | 'hours' | 'unmarked-hours';
 /** Why a month that has no such reason still deserves a look. */
-export type Doubt = 'no-amount' | 'pay-date' | 'days-worked' | 'missing-paycheck';
+export type Doubt = 'no-amount' | 'pay-date' | 'days-worked';
 
 export interface TrialMonth extends MonthFacts {
   reasons: Reason[];
@@ -72,7 +47,6 @@ function judge(facts: MonthFacts): TrialMonth {
     if (figure.year > yearOf(month) && earnings > 0) doubts.push('no-amount');
     if (facts.paid > amount) doubts.push('pay-date');
     if (facts.worked > amount) doubts.push('days-worked');
-    if (earnings + facts.inDoubt > amount) doubts.push('missing-paycheck');
   }
   return { ...facts, reasons, doubts };
 }
@@ -83,28 +57,16 @@ function assess(
   now: Instant,
 ): { monthsWorked: Month[]; estimate: (month: Month) => TrialMonth } {
   const priced = priceWork(work, now, { asIfStopped: true });
-  const covers = coverOf(priced, paychecks);
-  const kinds = new Map(work.clients.map(({ id, kind }) => [id, kind]));
   const workIn = groupBy(priced, ({ piece }) => monthOf(piece.day));
 
   const estimate = (month: Month): TrialMonth => {
     const worked = workIn.get(month) ?? [];
-    const byCover = groupBy(worked, entry => covers.get(entry) ?? 'none');
-    const byKind = groupBy(worked, ({ piece }) => kinds.get(piece.clientId));
-    const pay = paidTotals(paychecks, monthRange(month));
-    const uncovered = [...(byCover.get('none') ?? []), ...(byCover.get('extra') ?? [])];
-    const fromClock = grossOf(uncovered).cents();
     return judge({
-      ...pay,
+      ...countMonth(worked, paychecks, monthRange(month)),
       month,
       figure: figureFor(figures, 'trial-work', yearOf(month)),
-      earnings: pay.byPeriod + fromClock,
-      fromClock,
-      hasExtraPay: byCover.has('extra'),
-      inDoubt: grossOf(byCover.get('doubtful') ?? []).cents(),
-      worked: grossOf(worked).cents(),
-      selfEmployedSeconds: secondsOf(byKind.get('self-employed') ?? []),
-      unmarkedSeconds: secondsOf(byKind.get(null) ?? []),
+      selfEmployedSeconds: secondsFor('self-employed', worked, work.clients),
+      unmarkedSeconds: secondsFor(null, worked, work.clients),
     });
   };
   return { monthsWorked: [...workIn.keys()], estimate };
@@ -122,7 +84,7 @@ export function trialMonths(source: TrialSource, now: Instant): TrialMonth[] {
     ...monthsThrough(monthOf(periodStart), monthOf(periodEnd)),
   ]);
   return [...new Set([...monthsWorked, ...monthsPaid])]
-    .filter(month => holds(source.range, `${month}-01`))
+    .filter(month => holds(source.work.range, `${month}-01`))
     .sort()
     .map(estimate);
 }

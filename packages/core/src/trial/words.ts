@@ -1,9 +1,13 @@
 import { formatCents, formatShortAmount } from '../money/format';
+import type { Watch } from '../month/figures';
+import { nearMark } from '../month/threshold';
 import { count } from '../text';
-import { yearOf, type Month } from '../time/calendar';
+import { monthOf, yearOf, type Month } from '../time/calendar';
 import { speakDuration } from '../time/format';
+import type { Instant } from '../time/instant';
+import { EIGHTY_HOURS, selfEmployedSeconds } from './hours';
 import type { Entry, Ledger, Verdict } from './ledger';
-import { EIGHTY_HOURS, type Doubt, type Reason, type TrialMonth } from './month';
+import type { Doubt, Reason, TrialMonth } from './month';
 import { TRIAL_MONTHS } from './window';
 
 /** Rounded up, so that a second past 80 hours never reads as exactly 80. */
@@ -24,8 +28,6 @@ const SENTENCES: Record<Reason | Doubt, (month: TrialMonth) => string> = {
   'unmarked-hours': month =>
     `Worked ${speakDuration(upToMinute(month.selfEmployedSeconds + month.unmarkedSeconds))} that may be self-employed, more than 80 hours. Mark each client as an employer or a customer.`,
   'no-amount': ({ month }) => `The amount for ${yearOf(month)} is not known, and may be lower.`,
-  'missing-paycheck': () =>
-    'A paycheck is far from your timesheet. If it was a bonus or a correction, the regular pay for those days would take this month over.',
   'days-worked': ({ worked }) => `Your timesheet for its days comes to ${formatCents(worked)}.`,
   'pay-date': ({ paid }) => `Paychecks dated in it come to ${formatCents(paid)}.`,
 };
@@ -73,8 +75,21 @@ export function countWords({ used, toCheck, ninth }: Ledger): string {
   return `${used.length} of ${TRIAL_MONTHS} may count${more}`;
 }
 
-export function hoursLeftWords(seconds: number): string {
+export function hoursLeftWords(seconds: number, hasEnded = false): string {
   if (seconds > EIGHTY_HOURS) return 'More than 80 hours, so this month may count.';
+  if (hasEnded) return 'Not more than 80 hours.';
   if (seconds === EIGHTY_HOURS) return 'Exactly 80 hours. Any more may use a trial month.';
   return `${speakDuration(EIGHTY_HOURS - upToMinute(seconds))} left. More than 80 hours may use a trial month, however little they pay.`;
+}
+
+/** For someone who watches the trial work amount, and is near to using a month by hours alone. */
+export function hoursWarning(
+  { work, threshold }: Watch,
+  now: Instant,
+): { title: string; message: string } | null {
+  if (threshold.preset !== 'trial-work') return null;
+  const seconds = selfEmployedSeconds(work, monthOf(work.range.from), now);
+  if (seconds < nearMark(EIGHTY_HOURS)) return null;
+  const title = `${seconds > EIGHTY_HOURS ? 'Over' : 'Near'} 80 self-employed hours`;
+  return { title, message: hoursLeftWords(seconds) };
 }

@@ -1,23 +1,25 @@
 import { groupBy, sumBy } from '../collections';
 import type { Cents } from '../money/money';
 import { centsOf, thresholdIn, type Threshold, type ThresholdHistory } from '../month/threshold';
-import type { Paycheck } from '../paychecks/paycheck';
-import { paidTotals, type PaidTotals } from '../paychecks/split';
+import {
+  countMonth,
+  overByPay,
+  type MonthCount,
+  type PayCount,
+  type WorkAndPay,
+} from '../paychecks/earnings';
 import { monthOf, monthRange, monthsThrough, type DayRange, type Month } from '../time/calendar';
 import type { Instant } from '../time/instant';
-import { grossOf, priceWork, secondsOf, type Work } from '../work/pricing';
-import type { Stint } from '../work/slices';
+import { priceWork, secondsOf } from '../work/pricing';
 
 /** What the record holds for a year. It can be totaled at any moment without SQL. */
-export interface YearSource {
+export interface YearSource extends WorkAndPay {
   year: number;
-  work: Work<Stint>;
-  paychecks: Paycheck[];
   history: ThresholdHistory;
 }
 
-/** Gross by day worked against the amount, unless only the month's paychecks are over it. */
-export type Side = 'under' | 'reached' | 'over' | 'over-by-period' | 'over-by-pay-date';
+/** Gross by day worked against the amount, unless it is only paychecks that take the month over. */
+export type Side = 'under' | 'reached' | 'over' | PayCount;
 
 export interface YearMonth {
   month: Month;
@@ -41,11 +43,9 @@ export function yearRange(year: number): DayRange {
   return monthRange(`${year}-01`, `${year}-12`);
 }
 
-function sideOf(gross: Cents, { paid, byPeriod }: PaidTotals, amount: Cents): Side {
-  if (gross > amount) return 'over';
-  if (byPeriod > amount) return 'over-by-period';
-  if (paid > amount) return 'over-by-pay-date';
-  return gross === amount ? 'reached' : 'under';
+function sideOf(count: MonthCount, amount: Cents): Side {
+  if (count.worked > amount) return 'over';
+  return overByPay(count, amount) ?? (count.worked === amount ? 'reached' : 'under');
 }
 
 /** Each month is rounded as the Month tab rounds it, and the totals are the sums of those rows. */
@@ -56,17 +56,16 @@ export function yearFigures(
   const workIn = groupBy(priceWork(work, now), ({ piece }) => monthOf(piece.day));
   const months = monthsThrough(`${year}-01`, `${year}-12`).map((month): YearMonth => {
     const priced = workIn.get(month) ?? [];
-    const gross = grossOf(priced).cents();
+    const count = countMonth(priced, paychecks, monthRange(month));
     const threshold = thresholdIn(history, month);
     const amount = threshold && centsOf(threshold);
     return {
       month,
       seconds: Math.round(secondsOf(priced) / 60) * 60,
-      gross,
+      gross: count.worked,
       threshold,
       amount,
-      side:
-        amount === null ? null : sideOf(gross, paidTotals(paychecks, monthRange(month)), amount),
+      side: amount === null ? null : sideOf(count, amount),
     };
   });
   return {

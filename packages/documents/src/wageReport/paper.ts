@@ -64,8 +64,10 @@ function notices({ months, scope, isRunning }: WageReport, at: Occasion): string
     return ['No time was recorded and no paycheck was logged for this period.'];
   return [
     THREE_WAYS,
+    months.some(({ hasUncoveredWork }) => hasUncoveredWork) &&
+      'No paycheck was logged for some of the days worked. Pay for those days is only in the amount by day worked.',
     scope.lastMonth >= monthOf(todayAt(at)) &&
-      `${formatMonth(scope.lastMonth)} was not over when this report was prepared.`,
+      `${formatMonth(scope.lastMonth)} had not ended when this report was prepared.`,
     isRunning &&
       'The clock was still running. Time is counted up to when this report was prepared.',
   ].filter(notice => notice !== false);

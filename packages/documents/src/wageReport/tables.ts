@@ -49,7 +49,7 @@ function daysTable({ days, figures }: WageClient): PaperTable {
 }
 
 function paycheckRow(paycheck: Paycheck, cells: string[]): Row {
-  const details = [formatRange(periodOf(paycheck))];
+  const details = [`For ${formatRange(periodOf(paycheck))}`];
   return { kind: 'item', label: `Paid ${formatDate(paycheck.payDate)}`, details, cells };
 }
 

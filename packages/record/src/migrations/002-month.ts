@@ -1,12 +1,8 @@
-const FROM_MONTH = `"from" TEXT NOT NULL CHECK ("from" || '-01' IS date("from" || '-01'))`;
+import { isDecimal, isDollars, isMonth } from './checks';
+
+const FROM_MONTH = `"from" TEXT NOT NULL CHECK (${isMonth('"from"')})`;
 const IS_PRESET = `preset IN ('trial-work', 'sga', 'sga-blind')`;
-
-/** Digits, with at most one point among them. */
-const isDecimal = (column: string): string =>
-  `${column} GLOB '[0-9]*' AND ${column} NOT GLOB '*[^0-9.]*' AND ${column} NOT GLOB '*.*.*'`;
-
-const IS_AMOUNT = `${isDecimal('amount')} AND amount NOT GLOB '*.???*'
-  AND CAST(amount AS REAL) <= 10000000`;
+const IS_AMOUNT = `${isDollars('amount')} AND CAST(amount AS REAL) <= 10000000`;
 const IS_POSITIVE_AMOUNT = `${IS_AMOUNT} AND CAST(amount AS REAL) > 0`;
 
 // A dated row holds from its month until the next one. A row with no figure ends the one before.

@@ -1,10 +1,9 @@
-/** Dollars with at most two decimals. */
-const amount = (column: string): string =>
-  `${column} TEXT NOT NULL CHECK (${column} GLOB '[0-9]*' AND ${column} NOT GLOB '*[^0-9.]*'
-    AND ${column} NOT GLOB '*.*.*' AND ${column} NOT GLOB '*.???*' AND length(${column}) <= 14)`;
+import { isDollars, isMonth } from './checks';
 
-const month = (column: string): string =>
-  `${column} TEXT NOT NULL CHECK (${column} || '-01' IS date(${column} || '-01'))`;
+const amount = (column: string): string =>
+  `${column} TEXT NOT NULL CHECK (${isDollars(column)} AND length(${column}) <= 14)`;
+
+const month = (column: string): string => `${column} TEXT NOT NULL CHECK (${isMonth(column)})`;
 
 export const paychecksMigration: readonly string[] = [
   `CREATE TABLE paychecks (

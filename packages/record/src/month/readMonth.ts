@@ -1,6 +1,7 @@
 import type { MonthSource, Watch } from '@wagelight/core/month/figures';
 import { monthRange, type Month } from '@wagelight/core/time/calendar';
 import type { Client } from '@wagelight/core/work/client';
+import { readPaychecksCounted } from '../paychecks/readPaychecks';
 import type { Db } from '../sql/database';
 import { readCurrentClient } from '../work/readClock';
 import { readWork } from '../work/readWork';
@@ -22,7 +23,13 @@ export async function readMonth(db: Db, month: Month): Promise<MonthSource> {
 /** Null for a month with no threshold, whose work is then not read. */
 export async function readWatch(db: Db, month: Month): Promise<Watch | null> {
   const threshold = await readThreshold(db, month);
-  return threshold && { threshold, work: await readWork(db, monthRange(month)) };
+  if (!threshold) return null;
+  const range = monthRange(month);
+  return {
+    threshold,
+    work: await readWork(db, range),
+    paychecks: await readPaychecksCounted(db, range),
+  };
 }
 
 /** The same, with the client whose clock is running or would start next. */

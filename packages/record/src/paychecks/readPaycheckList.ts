@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from '@wagelight/core/collections';
 import type { Cents } from '@wagelight/core/money/money';
-import type { ClockSource } from '@wagelight/core/paychecks/againstClock';
+import type { WorkAndPay } from '@wagelight/core/paychecks/earnings';
 import type { ClientExtraPaycheck } from '@wagelight/core/paychecks/monthPay';
 import { periodOf, type Paycheck, type PayPeriod } from '@wagelight/core/paychecks/paycheck';
 import { monthOf, type Day, type Month } from '@wagelight/core/time/calendar';
@@ -22,7 +22,7 @@ export interface PaycheckList {
   /** By pay date, latest first. */
   months: PaidMonth[];
   hasEarlier: boolean;
-  clock: ClockSource;
+  clock: WorkAndPay;
   extraPaychecks: ClientExtraPaycheck[];
 }
 
@@ -35,7 +35,7 @@ const selectPaidMonths = prepared((db, slot: Slots<{ limit: number }>) =>
     .limit(slot.limit),
 );
 
-export async function readClockSource(db: Db, period: PayPeriod): Promise<ClockSource> {
+export async function readClockSource(db: Db, period: PayPeriod): Promise<WorkAndPay> {
   const range = periodOf(period);
   return {
     work: await readWorkTotals(db, range),

@@ -1,4 +1,3 @@
-import { periodOf } from '@wagelight/core/paychecks/paycheck';
 import {
   addMonths,
   ALL_TIME,
@@ -24,25 +23,15 @@ const selectTrial = prepared(db => db.selectFrom('trial').select('firstMonth'));
 const selectRulings = prepared(db => db.selectFrom('trialRulings').selectAll().orderBy('month'));
 
 const earlier = (a: string, b: string): string => (a < b ? a : b);
-const later = (a: string, b: string): string => (a > b ? a : b);
-
-export async function isCounting(db: Db): Promise<boolean> {
-  return (await selectTrial(db, {})).length > 0;
-}
 
 export async function readRulings(db: Db): Promise<Ruling[]> {
   return (await selectRulings(db, {})).map(row => ({ ...row, counts: row.counts === 1 }));
 }
 
 export async function readTrialSource(db: Db, range: DayRange): Promise<TrialSource> {
-  const paychecks = await readPaychecksCounted(db, range);
-  const withPeriods = paychecks
-    .map(periodOf)
-    .reduce((a, b) => ({ from: earlier(a.from, b.from), until: later(a.until, b.until) }), range);
   return {
-    range,
-    paychecks,
-    work: await readWorkTotals(db, withPeriods),
+    work: await readWorkTotals(db, range),
+    paychecks: await readPaychecksCounted(db, range),
     figures: await readPresetFigures(db),
   };
 }

@@ -1,15 +1,14 @@
-import { thresholdIn, type ThresholdHistory } from '@wagelight/core/month/threshold';
+import type { ThresholdHistory } from '@wagelight/core/month/threshold';
 import { monthOf, monthRange, type Month } from '@wagelight/core/time/calendar';
 import type { LedgerSource } from '@wagelight/core/trial/ledger';
 import type { TrialSource } from '@wagelight/core/trial/month';
 import type { Ruling } from '@wagelight/core/trial/ruling';
 import type { Client } from '@wagelight/core/work/client';
-import { readThresholdHistory } from '../month/readThreshold';
 import { readThresholdSetup } from '../month/readThresholdSetup';
 import type { Db } from '../sql/database';
 import { prepared } from '../sql/prepared';
 import { readClients } from '../work/readClients';
-import { isCounting, readLedger, readRulings, readTrialSource } from './readLedger';
+import { readLedger, readRulings, readTrialSource } from './readLedger';
 
 export interface Trial {
   history: ThresholdHistory;
@@ -18,12 +17,6 @@ export interface Trial {
   clients: Client[];
   /** The first month with any work or pay, or else this one. */
   firstRecorded: Month;
-}
-
-export interface TrialGlance {
-  history: ThresholdHistory;
-  month: Month;
-  source: TrialSource;
 }
 
 export interface MonthToRule {
@@ -47,18 +40,6 @@ export async function readTrial(db: Db, thisMonth: Month): Promise<Trial> {
     clients: await readClients(db),
     firstRecorded: firstPaid < firstWorked ? firstPaid : firstWorked,
   };
-}
-
-/** For the Month tab. Null for someone with no Social Security preset, who keeps no count. */
-export async function readTrialGlance(
-  db: Db,
-  month: Month,
-  thisMonth: Month,
-): Promise<TrialGlance | null> {
-  const history = await readThresholdHistory(db);
-  const hasPreset = [month, thisMonth].some(each => thresholdIn(history, each)?.preset);
-  if (!hasPreset && !(await isCounting(db))) return null;
-  return { history, month, source: await readTrialSource(db, monthRange(month)) };
 }
 
 export async function readMonthToRule(db: Db, month: Month): Promise<MonthToRule> {

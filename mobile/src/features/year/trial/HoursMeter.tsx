@@ -1,20 +1,24 @@
-import type { Month } from '@wagelight/core/time/calendar';
+import { monthOf, type Month } from '@wagelight/core/time/calendar';
 import { formatDuration, monthName, speakDuration } from '@wagelight/core/time/format';
-import { EIGHTY_HOURS, trialMonth, type TrialSource } from '@wagelight/core/trial/month';
+import { EIGHTY_HOURS, selfEmployedSeconds } from '@wagelight/core/trial/hours';
 import { hoursLeftWords, upToMinute } from '@wagelight/core/trial/words';
+import type { Work } from '@wagelight/core/work/pricing';
+import type { Stint } from '@wagelight/core/work/slices';
 import type { ReactNode } from 'react';
+import { useToday } from '../../../store/liveClock';
 import { useLive } from '../../../store/useLive';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
-import { Bar } from '../Bar';
+import { Bar } from '../../month/Bar';
 
 /** Shown only to someone who works for themselves. */
-export function HoursMeter({ source, month }: { source: TrialSource; month: Month }): ReactNode {
+export function HoursMeter({ work, month }: { work: Work<Stint>; month: Month }): ReactNode {
+  const hasEnded = month < monthOf(useToday());
   const { seconds, standing } = useLive(now => {
-    const worked = trialMonth(source, month, now).selfEmployedSeconds;
-    return { seconds: upToMinute(worked), standing: hoursLeftWords(worked) };
+    const worked = selfEmployedSeconds(work, month, now);
+    return { seconds: upToMinute(worked), standing: hoursLeftWords(worked, hasEnded) };
   });
-  const hasCustomer = source.work.clients.some(
+  const hasCustomer = work.clients.some(
     ({ kind, archived }) => kind === 'self-employed' && !archived,
   );
   if (!hasCustomer && seconds === 0) return null;
@@ -32,7 +36,12 @@ export function HoursMeter({ source, month }: { source: TrialSource; month: Mont
       <Text variant="heading" figures>
         {seconds > 0 ? formatDuration(seconds) : '0h'} of 80h
       </Text>
-      <Bar value={seconds} scale={Math.max(seconds, EIGHTY_HOURS)} limit={EIGHTY_HOURS} />
+      <Bar
+        value={seconds}
+        scale={Math.max(seconds, EIGHTY_HOURS)}
+        mark={EIGHTY_HOURS}
+        tone={seconds > EIGHTY_HOURS ? 'warning' : 'primary'}
+      />
       <Text variant="small" ink="muted">
         {standing}
       </Text>

@@ -23,8 +23,8 @@ import { Loaded } from '../../../ui/Loaded';
 import { Notice } from '../../../ui/Notice';
 import { Page } from '../../../ui/Page';
 import { Text } from '../../../ui/Text';
+import { useOpenMonth } from '../../month/monthOnView';
 import { FactLine } from '../../paychecks/FactLine';
-import { useOpenMonth } from '../useOpenMonth';
 import { HoursMeter } from './HoursMeter';
 import { AmountQuestions } from './Questions';
 
@@ -40,11 +40,7 @@ function Earnings({ estimate }: { estimate: TrialMonth }): ReactElement {
       <FactLine
         label="From your timesheet"
         value={formatCents(fromClock)}
-        hint={
-          estimate.hasExtraPay
-            ? 'Days that no paycheck covers. Pay of less than half your timesheet’s figure is taken as a bonus, on top of those days.'
-            : 'Days that no paycheck covers'
-        }
+        hint="Days that no paycheck covers"
       />
       <FactLine
         label="Earned"
@@ -146,7 +142,7 @@ function MonthDetails({ month, source, ruling }: MonthToRule): ReactElement {
           <Earnings estimate={estimate} />
         </>
       )}
-      {estimate.selfEmployedSeconds > 0 && <HoursMeter source={source} month={month} />}
+      {estimate.selfEmployedSeconds > 0 && <HoursMeter work={source.work} month={month} />}
     </>
   );
 }

@@ -17,12 +17,12 @@ import { Page } from '../../../ui/Page';
 import { Placeholder } from '../../../ui/Placeholder';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { RuleLinks } from '../../month/RuleLinks';
 import { CountCard } from './CountCard';
 import { EntryList } from './EntryList';
 import { HoursMeter } from './HoursMeter';
 import { NineNotice } from './NineNotice';
 import { AmountQuestions, KindQuestions } from './Questions';
-import { RuleLinks } from './RuleLinks';
 
 const RULES_DURING = [
   'trial-work-period',
@@ -35,7 +35,7 @@ const RULES_AFTER = ['sga', 'extended-eligibility', 'grace-period', 'after-36-mo
 
 const METHOD = [
   'A month may count if you earn more than that year’s trial work amount, or work more than 80 hours for yourself.',
-  'Earnings are your paychecks, spread over the days of their pay periods, plus your timesheet for days that no paycheck covers.',
+  'Earnings are your paychecks, spread over the days of their pay periods, plus your timesheet for days that no paycheck covers. A bonus covers its days too, so log the regular paycheck as well.',
   'Self-employed earnings count after business costs. Wagelight does not know your costs, so its figure may be too high.',
   'Wagelight adds wages and self-employed earnings together, and leaves paid time off in. Social Security may not.',
 ];
@@ -63,7 +63,7 @@ function LedgerView({ trial, source }: { trial: Trial; source: LedgerSource }): 
         months={entries.flatMap(({ estimate, ruling }) => (ruling ? [] : (estimate ?? [])))}
       />
       {ninth !== null && <RuleLinks title="What follows the trial" ids={RULES_AFTER} />}
-      {open && thisMonth >= firstMonth && <HoursMeter source={open} month={thisMonth} />}
+      {open && thisMonth >= firstMonth && <HoursMeter work={open.work} month={thisMonth} />}
       <RowCard>
         <LinkRow
           icon={CalendarDays}

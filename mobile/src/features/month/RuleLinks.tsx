@@ -1,15 +1,21 @@
 import { findRule } from '@wagelight/content/rules/rules';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { RowCard } from '../../../ui/Card';
-import { LinkRow } from '../../../ui/ListRow';
-import { Section } from '../../../ui/Section';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { RowCard } from '../../ui/Card';
+import { LinkRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
 
-export function RuleLinks({ title, ids }: { title: string; ids: string[] }): ReactElement {
+interface RuleLinksProps {
+  title: string;
+  note?: string;
+  ids: string[];
+}
+
+export function RuleLinks({ ids, ...section }: RuleLinksProps): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Section title={title}>
+    <Section {...section}>
       <RowCard>
         {ids
           .flatMap(id => findRule(id) ?? [])

@@ -1,27 +1,29 @@
+import type { Tone } from '@wagelight/theme/colors';
 import { RADIUS } from '@wagelight/theme/metrics';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { themedStyles } from '../../ui/theme';
+import { themedStyles, useColors } from '../../ui/theme';
 
 interface BarProps {
   value: number;
   /** The value that fills the bar. */
   scale: number;
-  /** Drawn as a mark across the bar. */
-  limit: number | null;
+  /** A value drawn across the bar. */
+  mark?: number | null;
+  tone?: Tone;
 }
 
 /** A picture only: whatever holds it says the same in words. */
-export function Bar({ value, scale, limit }: BarProps): ReactElement {
+export function Bar({ value, scale, mark = null, tone = 'primary' }: BarProps): ReactElement {
   const styles = useStyles();
-  const share = (part: number): `${number}%` => `${Math.min(100, (100 * part) / scale)}%`;
-  const isOver = limit !== null && value > limit;
+  const backgroundColor = useColors()[tone].solid;
+  const share = (part: number): `${number}%` => `${Math.min(100, (100 * part) / (scale || 1))}%`;
   return (
     <View aria-hidden style={styles.bar}>
       <View style={styles.track}>
-        <View style={[styles.fill, isOver && styles.over, { width: share(value) }]} />
+        <View style={[styles.fill, { width: share(value), backgroundColor }]} />
       </View>
-      {limit !== null && <View style={[styles.mark, { left: share(limit) }]} />}
+      {mark !== null && <View style={[styles.mark, { left: share(mark) }]} />}
     </View>
   );
 }
@@ -29,8 +31,7 @@ export function Bar({ value, scale, limit }: BarProps): ReactElement {
 const useStyles = themedStyles(colors => ({
   bar: { paddingVertical: 3 },
   track: { borderRadius: RADIUS.pill, backgroundColor: colors.track },
-  fill: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.primary.solid },
-  over: { backgroundColor: colors.warning.solid },
+  fill: { height: 8, borderRadius: RADIUS.pill },
   mark: {
     position: 'absolute',
     top: 0,

@@ -1,0 +1,28 @@
+import type { Watch } from '@wagelight/core/month/figures';
+import { monthOf } from '@wagelight/core/time/calendar';
+import { hoursWarning } from '@wagelight/core/trial/words';
+import { readPayOutlook } from '@wagelight/record/paychecks/readMonthPay';
+import type { ReactElement } from 'react';
+import { useRecordQuery } from '../../data/useRecordQuery';
+import { useToday } from '../../store/liveClock';
+import { useLive } from '../../store/useLive';
+import { NotLoaded } from '../../ui/Loaded';
+import { Notice } from '../../ui/Notice';
+import { ExtraPaychecks } from '../paychecks/ExtraPaychecks';
+import { PayWarning } from '../paychecks/PayWarning';
+
+/** What the Timer's bar, which shows only pay by day worked, would hide. */
+export function TimerWarnings({ watch }: { watch: Watch }): ReactElement {
+  const today = useToday();
+  const outlook = useRecordQuery(readPayOutlook, monthOf(today), today);
+  const hours = useLive(now => hoursWarning(watch, now));
+  return (
+    <>
+      <PayWarning watch={watch} />
+      {hours && <Notice tone="warning" {...hours} />}
+      {outlook.isSuccess && <ExtraPaychecks extras={outlook.data.extraPaychecks} />}
+      {/* Silence would read as "nothing to warn of". */}
+      {outlook.isError && <NotLoaded query={outlook} />}
+    </>
+  );
+}
