@@ -48,6 +48,12 @@ test('exactly the amount with paychecks is not over', async () => {
   });
 });
 
+test('paycheck totals that are under say how much work they leave out', async () => {
+  expect((await withBonus(50)).warning.message).toBe(
+    'The month comes to $1,400.00 by day worked. It is not over by pay date or by pay period, but $1,000.00 of its work has no paycheck yet.',
+  );
+});
+
 test('the last alert comes 15 minutes before paychecks and the clock reach the amount', async () => {
   const t = await withBonus(10, RUNNING);
   const alerts = await t.read(readThresholdAlerts, { ...t.phone, withDetails: false });

@@ -139,6 +139,22 @@ test.each([
   expect(glanceAt(trial, '2027-01', '2027-06', t.phone.now) !== null).toBe(isShown);
 });
 
+test.each([
+  ['2027-06', [], '2026-09'],
+  ['2026-08', [], null],
+  ['2027-06', [{ from: '2026-01', monthlyAmount: '1100' }], '2026-09'],
+  ['2027-06', [{ from: '2027-01', preset: 'trial-work' }], '2026-09'],
+  ['2027-06', [{ from: '2027-01', monthlyAmount: '1600' }], null],
+  ['2027-06', [{ from: '2026-01', preset: 'sga' }], null],
+])(
+  'on %s, after %j, Month announces the ninth month: %s',
+  async (month, thresholdChanges, ninth) => {
+    const t = await overIn(monthsThrough('2026-01', '2026-09'), { thresholdChanges });
+    const trial = await t.read(readTrial, '2027-06');
+    expect(glanceAt(trial, month, '2027-06', t.phone.now).newNinth).toBe(ninth);
+  },
+);
+
 test('the SGA amount takes over after the ninth month, through to this one', async () => {
   const t = await trialRecord({
     threshold: { preset: 'trial-work', alertAt80: true },

@@ -24,22 +24,21 @@ import { ChangeNotice } from '../paychecks/reports/ChangeNotice';
 import { ThreeWaysCard } from '../paychecks/ThreeWaysCard';
 import { MonthYearLinks } from '../year/MonthYearLinks';
 import { NineNotice } from '../year/trial/NineNotice';
-import { useTrialGlance, type TrialGlance } from '../year/trial/useTrialGlance';
+import { useTrialGlance } from '../year/trial/useTrialGlance';
 import { MissingFigure } from './MissingFigure';
 import { showMonth, useMonthOnView, useMonthOpenings } from './monthOnView';
 import { MonthTotals } from './MonthTotals';
 import { OUTGOING_KINDS } from './outgoingKinds';
 
-function MonthNotices({ pay, query, glance }: TrialGlance & { pay: MonthPay }): ReactElement {
+function MonthNotices({ pay, ninth }: { pay: MonthPay; ninth: Month | null }): ReactElement {
   const { month, threshold } = pay;
   const navigation = useAppNavigation();
   return (
     <>
-      {query.data && glance?.ninth && (
+      {ninth !== null && (
         <NineNotice
-          ninth={glance.ninth}
-          history={query.data.history}
-          onReadMore={() => navigation.navigate('TrialMonths')}
+          ninth={ninth}
+          actions={[{ label: 'What follows', onPress: () => navigation.navigate('TrialMonths') }]}
         />
       )}
       {threshold && <MissingFigure threshold={threshold} year={yearOf(month)} />}
@@ -107,7 +106,7 @@ export function MonthScreen(): ReactElement {
       <Loaded query={query}>
         {pay => (
           <>
-            <MonthNotices pay={pay} {...trial} />
+            <MonthNotices pay={pay} ninth={trial.glance?.newNinth ?? null} />
             <MonthTotals source={pay}>
               {/* Links take the month picked, since `pay` is the one before until it is read. */}
               <MonthSettings month={month} source={pay} />

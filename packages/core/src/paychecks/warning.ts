@@ -53,7 +53,11 @@ export function payWarning(watch: Watch, now: Instant): { title: string; message
     return isOnlyOverTogether ? { title: `${lead} ${WITH_PAY}`, message: together } : null;
 
   const totals = over.map(way => `${formatCents(count[way])} ${wayWords(way)}`).join(' and ');
-  const notOver = `On what you have logged so far, it is not over ${rest.map(wayWords).join(' or ')}.`;
+  const unpaid =
+    over.includes('worked') && count.fromClock > 0
+      ? `, but ${formatCents(count.fromClock)} of its work has no paycheck yet`
+      : '';
+  const notOver = `It is not over ${rest.map(wayWords).join(' or ')}${unpaid}.`;
   return {
     title: `${lead} ${over.map(wayWords).join(' and ')}`,
     message: `The month comes to ${totals}. ${isOnlyOverTogether ? together : notOver}`,

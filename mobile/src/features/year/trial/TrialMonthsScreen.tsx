@@ -21,7 +21,7 @@ import { RuleLinks } from '../../month/RuleLinks';
 import { CountCard } from './CountCard';
 import { EntryList } from './EntryList';
 import { HoursMeter } from './HoursMeter';
-import { NineNotice } from './NineNotice';
+import { NineNoticeWithOffer } from './NineNotice';
 import { AmountQuestions, KindQuestions } from './Questions';
 
 const RULES_DURING = [
@@ -57,7 +57,7 @@ function LedgerView({ trial, source }: { trial: Trial; source: LedgerSource }): 
   return (
     <>
       <CountCard ledger={ledger} />
-      {ninth !== null && <NineNotice ninth={ninth} history={trial.history} />}
+      {ninth !== null && <NineNoticeWithOffer ninth={ninth} history={trial.history} />}
       <KindQuestions clients={trial.clients} />
       <AmountQuestions
         months={entries.flatMap(({ estimate, ruling }) => (ruling ? [] : (estimate ?? [])))}

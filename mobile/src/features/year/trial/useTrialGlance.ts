@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ThresholdHistory } from '@wagelight/core/month/threshold';
 import { monthOf, type Month } from '@wagelight/core/time/calendar';
 import { glanceAt, type Glance } from '@wagelight/core/trial/glance';
 import { readTrial } from '@wagelight/record/trial/readTrial';
@@ -9,7 +8,7 @@ import { useToday } from '../../../store/liveClock';
 import { useLive } from '../../../store/useLive';
 
 export interface TrialGlance {
-  query: UseQueryResult<{ history: ThresholdHistory }>;
+  query: UseQueryResult;
   glance: Glance | null;
 }
 
