@@ -52,6 +52,11 @@ const reply = outcome => [
   async t => ({ attempt: await t.run(questions.beginAttempt, sending), outcome }),
   outcome.kind,
 ];
+async function doneEarly(t) {
+  await t.run(reminders.setSchedule, { ruleId, schedule: { ...schedule, dates: ['01-20'] } });
+  await t.run(markDone, ruleId);
+  return ruleId;
+}
 const named = ([command, input = () => undefined, variant]) => ({
   name: variant ? `${command.name} (${variant})` : command.name,
   command,
@@ -130,6 +135,11 @@ export const ROW_CASES = [
   [reminders.switchReminder, () => ({ ruleId, isOn: false })],
   [reminders.setSchedule, () => ({ ruleId, schedule })],
   [reminders.startOver, () => ruleId],
+  [reminders.skipReminder, doneEarly],
+  [
+    reminders.cancelSkip,
+    async t => t.run(reminders.skipReminder, await doneEarly(t)).then(() => ruleId),
+  ],
   [markDone, () => ruleId],
   [undoCompletion, t => t.firstId('completions')],
 
