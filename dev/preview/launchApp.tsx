@@ -3,6 +3,8 @@ import { flushSync } from 'react-dom';
 import type { Root } from 'react-dom/client';
 import { startSystem } from '../stand-ins/phone/system';
 import { standIns } from '../stand-ins/services';
+import { followTextSize } from './access/textSize';
+import { listenAsVoiceOver } from './access/voiceOver';
 import { becomeOnlyTab } from './onlyTab';
 import { createRemote } from './remote';
 
@@ -16,6 +18,8 @@ export async function launchApp(root: Root): Promise<void> {
   );
 
   startSystem();
+  followTextSize();
+  listenAsVoiceOver();
   window.phone = createRemote(() => flushSync(() => root.render(null)));
   await window.parent.beforeLaunch?.();
   root.render(<App services={standIns} />);

@@ -53,6 +53,27 @@ textarea {
   field-sizing: content;
 }
 
+/* As in Yoga, a long word never widens its box. */
+[dir='auto'] {
+  overflow-wrap: anywhere !important;
+}
+
+/* Dynamic Type: access/textSize.ts sets these values. The phone's own pickers grow too. */
+[data-scaled] {
+  font-size: calc(var(--size) * var(--scale)) !important;
+  line-height: var(--leading) !important;
+}
+
+input:is([type='date'], [type='time']) {
+  max-width: 100%;
+  font-size: calc(16px * var(--text-size)) !important;
+}
+
+/* Keyboard focus stays out of whatever a sheet or dialog hides from VoiceOver. */
+[aria-hidden='true'] :is([tabindex], button, input, textarea) {
+  interactivity: inert;
+}
+
 .notice {
   margin: auto;
   padding: 32px;

@@ -16,10 +16,14 @@ import { now, setClock } from '../stand-ins/phone/clock';
 import { change, moveClock, setLocked } from '../stand-ins/phone/system';
 import { freshInstall, newPhone, phoneState } from '../stand-ins/phone/state';
 import { standIns } from '../stand-ins/services';
+import { textSize } from './access/textSize';
+import { voiceOver } from './access/voiceOver';
 
 const controls = {
   services: standIns,
   state: phoneState,
+  textSize,
+  voiceOver,
   launched,
   settled,
   now,

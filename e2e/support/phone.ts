@@ -12,6 +12,8 @@ export interface PhoneOptions extends Partial<Switches & Pick<PhoneState, 'flags
   scenario?: { now?: string; zone?: string; [key: string]: unknown };
   /** False lets the clock run. */
   frozen?: boolean;
+  /** The phone's Text Size: 2 is 200%. */
+  textScale?: number;
   /** Already in iCloud Drive, as text by name. */
   iCloudFiles?: Record<string, string>;
 }
@@ -28,6 +30,7 @@ export class Phone extends PhoneReadings {
       zone = scenario?.zone ?? USUAL_ZONE,
       now = scenario?.now ?? USUAL_NOW,
       frozen = true,
+      textScale = 1,
       iCloudFiles = {},
       ...state
     } = options;
@@ -47,8 +50,9 @@ export class Phone extends PhoneReadings {
         start => {
           window.phone.state.setState(start.state);
           window.phone.setClock(start.time, start.frozen);
+          window.phone.textSize.setState({ scale: start.textScale });
         },
-        { state: { ...state, zone }, time, frozen },
+        { state: { ...state, zone }, time, frozen, textScale },
       );
       for (const [name, text] of Object.entries(iCloudFiles)) await phone.putICloudFile(name, text);
     });

@@ -61,6 +61,11 @@ export class PhoneReadings {
     return (await this.state()).coachRequests;
   }
 
+  /** What the app has had VoiceOver say since it was last launched. */
+  spoken() {
+    return this.whenQuiet(() => window.phone.voiceOver.spoken);
+  }
+
   /** The SQL that the app has run since it was last launched. */
   statements() {
     return this.whenQuiet(() => window.phone.statements);

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { COACH_REPLY_LABELS } from '../../stand-ins/coach';
 import type { Switches } from '../../stand-ins/phone/state';
 import { Card, Choice, Toggle } from './controls';
+import { TextSizeChoice } from './TextSizeChoice';
 import type { PhoneProps } from './usePhone';
 
 const ICLOUD = {
@@ -29,6 +30,7 @@ export function ConditionsCard({ phone }: PhoneProps): ReactElement {
       <Choice label="iCloud Drive" options={ICLOUD} {...bound('iCloud')} />
       <Choice label="Coach’s reply" options={COACH_REPLY_LABELS} {...bound('coachReply')} />
       <Choice label="Region’s clock" options={HOUR_STYLES} {...bound('hourStyle')} />
+      <TextSizeChoice phone={phone} />
       <Choice label="Notifications" options={PERMISSIONS} {...bound('notificationPermission')} />
       <div>
         <Toggle label="Allow notifications when asked" {...bound('allowsNotifications')} />
