@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { memoize } from '@wagelight/core/collections';
 import { COLORS, type Scheme } from '@wagelight/theme/colors';
 import type { ReactElement } from 'react';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { backupScreens } from '../features/backup/screens';
 import { clientScreens } from '../features/clients/screens';
 import { fastScreens } from '../features/fast/screens';
@@ -19,6 +20,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { Stack } from './stack';
 import { Tabs } from './Tabs';
 import { useLinks } from './useLinks';
+import { useReduceMotion } from './useReduceMotion';
 
 const navigationTheme = memoize((scheme: Scheme) => {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -26,14 +28,18 @@ const navigationTheme = memoize((scheme: Scheme) => {
 });
 
 export function AppNavigator(): ReactElement {
+  const reduceMotion = useReduceMotion();
   return (
     <NavigationContainer
       {...useLinks()}
       theme={navigationTheme(useScheme())}
       documentTitle={{ enabled: false }}
     >
+      {reduceMotion.hasChanged && (
+        <ReducedMotionConfig mode={reduceMotion.isOn ? ReduceMotion.Always : ReduceMotion.Never} />
+      )}
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: reduceMotion.isOn ? 'fade' : 'default' }}
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -28,8 +28,8 @@ export function FloatingTabBar({
             role="tab"
             aria-selected={focused}
             aria-label={tabBarBadge === undefined ? name : `${name}, ${tabBarBadge}`}
-            // React Native gives the tab role no VoiceOver trait.
-            accessibilityHint={`Tab ${index + 1} of ${state.routes.length}`}
+            // React Native gives the tab role no VoiceOver trait, and hints can be switched off.
+            accessibilityValue={{ text: `Tab ${index + 1} of ${state.routes.length}` }}
             // As in iOS's own tab bar, labels keep their size and a long press enlarges them.
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={name}

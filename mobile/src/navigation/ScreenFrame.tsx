@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenQuestion } from '../store/questions';
@@ -6,15 +6,23 @@ import { DRAWING_FAILED, ErrorBoundary } from '../ui/ErrorBoundary';
 import { Failure } from '../ui/Placeholder';
 import { QuestionDialog } from '../ui/QuestionDialog';
 import { Sheet } from '../ui/Sheet';
+import { TapShield } from '../ui/TapShield';
 import { ToastBanner } from '../ui/ToastBanner';
 
 /** iOS presents a sheet above the app's root view, so the top screen draws dialogs and toasts. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const { name } = useRoute();
   const isOnTop = useIsFocused();
   const isAsking = useOpenQuestion(question => question !== null);
   return (
     <>
-      <View aria-hidden={isAsking} style={styles.screen}>
+      {/* Always a native view, or iOS would move the whole screen into one for each dialog. */}
+      <View
+        testID={`screen ${name}`}
+        collapsable={false}
+        aria-hidden={isAsking}
+        style={styles.screen}
+      >
         <ErrorBoundary
           fallback={retry => (
             <Sheet title="Wagelight">
@@ -27,6 +35,7 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
       </View>
       {isOnTop && <ToastBanner />}
       {isOnTop && <QuestionDialog />}
+      {isOnTop && <TapShield />}
     </>
   );
 }

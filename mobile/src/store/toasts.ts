@@ -1,4 +1,5 @@
 import { Refusal } from '@wagelight/core/refusal';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 export interface Toast {
@@ -9,6 +10,8 @@ export interface Toast {
 
 const SHORT = 3400;
 const LONG = 10_000;
+/** Finding a toast's button by ear takes longer. */
+const WITH_VOICEOVER = 3;
 
 /** One at a time: a newer toast replaces the one on view. */
 export const useToast = create<Toast | null>(() => null);
@@ -19,7 +22,10 @@ export function dismissToast(toast: Toast): void {
 
 export function showToast(toast: Toast): void {
   useToast.setState(toast, true);
-  setTimeout(() => dismissToast(toast), toast.tone === 'success' && !toast.action ? SHORT : LONG);
+  const stay = toast.tone === 'success' && !toast.action ? SHORT : LONG;
+  void AccessibilityInfo.isScreenReaderEnabled().then(isOn =>
+    setTimeout(() => dismissToast(toast), isOn && toast.action ? stay * WITH_VOICEOVER : stay),
+  );
 }
 
 export function describeFailure(error: unknown): string {

@@ -1,8 +1,11 @@
 import { ESTIMATE_FOOTER } from '@wagelight/core/money/format';
 import { SPACE } from '@wagelight/theme/metrics';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useRoom } from './AboveKeyboard';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
+import { IsInFooterContext, LARGEST_STANDARD_SCALE, useIsTextLarge } from './textScale';
 
 export interface BodyProps {
   children: ReactNode;
@@ -22,7 +25,7 @@ export const CONTENT_STYLE = {
   paddingBottom: SPACE.md,
 } as const;
 
-/** With large text, a footer taller than this share of the screen scrolls with the rest. */
+/** With large text or the keyboard up, a footer past this share of the room scrolls with the rest. */
 const MOST_PINNED = 0.34;
 
 /** The scrolling part of a tab, page or sheet, and its footer. */
@@ -32,21 +35,29 @@ export function Body({
   showsMoney = false,
   isList = false,
 }: BodyProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const room = useRoom();
   const [footerHeight, setFooterHeight] = useState(0);
-  const isPinned = isList || footerHeight <= height * MOST_PINNED;
+  const isPinned = isList || footerHeight <= room * MOST_PINNED;
+  // Large text gives the pinned room to the actions first.
+  const estimateScrolls = useIsTextLarge() && !isList;
 
-  const foot = (Boolean(footer) || showsMoney) && (
+  const estimate = showsMoney && (
+    <Text
+      variant="caption"
+      ink="muted"
+      centered
+      {...(isList && { maxFontSizeMultiplier: LARGEST_STANDARD_SCALE })}
+    >
+      {ESTIMATE_FOOTER}
+    </Text>
+  );
+  const foot = (Boolean(footer) || (showsMoney && !estimateScrolls)) && (
     <View
       style={[styles.footer, !isPinned && styles.unpinned]}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
-      {footer}
-      {showsMoney && (
-        <Text variant="caption" ink="muted" centered>
-          {ESTIMATE_FOOTER}
-        </Text>
-      )}
+      <IsInFooterContext value>{footer}</IsInFooterContext>
+      {!estimateScrolls && estimate}
     </View>
   );
 
@@ -55,15 +66,11 @@ export function Body({
       {isList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          contentContainerStyle={CONTENT_STYLE}
-        >
+        <Scroller contentStyle={CONTENT_STYLE}>
           {children}
           {!isPinned && foot}
-        </ScrollView>
+          {estimateScrolls && estimate}
+        </Scroller>
       )}
       {isPinned && foot}
     </>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { SpringTappable, type PressHandler } from './Tappable';
 import { Text } from './Text';
+import { useFooterScale } from './textScale';
 import { useColors } from './theme';
 
 export interface ButtonProps {
@@ -34,6 +35,7 @@ export function Button({
   grow,
   disabled,
 }: ButtonProps): ReactElement {
+  const footerScale = useFooterScale(label);
   const colors = useColors();
   const { solid, onSolid, tint, text } =
     colors[tone ?? (fill === 'outline' ? 'neutral' : 'primary')];
@@ -53,9 +55,16 @@ export function Button({
       disabled={disabled}
       outerStyle={[styles.outer, grow && styles.grow]}
       style={[styles.button, ground, large && styles.large, disabled && styles.disabled]}
+      {...footerScale.control}
     >
       {icon && <Icon icon={icon} color={color} />}
-      <Text variant={large ? 'headline' : 'body'} weight="bold" centered style={{ color }}>
+      <Text
+        variant={large ? 'headline' : 'body'}
+        weight="bold"
+        centered
+        style={{ color }}
+        {...footerScale.text}
+      >
         {label}
       </Text>
     </SpringTappable>

@@ -11,6 +11,7 @@ import { Icon, IconTile } from './Icon';
 import { Column, Row } from './layout';
 import { Tappable, type PressHandler } from './Tappable';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { themedStyles } from './theme';
 
 interface RowContent {
@@ -34,11 +35,12 @@ function spoken({ title, value, aside, hint, spokenAction }: RowContent): string
 
 function Content({ title, hint, value, aside, icon, tone, titleLines }: RowContent): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <Row wrap style={styles.body}>
-        <Column style={styles.words}>
+        <Column style={[styles.words, isTextLarge && styles.ownLine]}>
           <Text weight="bold" ink={tone === 'danger' ? tone : 'neutral'} numberOfLines={titleLines}>
             {title}
           </Text>
@@ -150,6 +152,7 @@ const useStyles = themedStyles(colors => ({
   },
   body: { flex: 1, rowGap: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  ownLine: { flexBasis: '100%' },
   track: {
     width: THUMB + TRAVEL + 2 * SPACE.xxs,
     padding: SPACE.xxs,

@@ -9,6 +9,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { useColors } from './theme';
 
 interface NoticeProps {
@@ -27,12 +28,17 @@ export function Notice({
   icon,
   actions = [],
 }: NoticeProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isAlarming = tone === 'danger' || tone === 'warning';
   return (
     <Row
       gap="md"
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: useColors()[tone].tint }]}
+      style={[
+        styles.notice,
+        isTextLarge && styles.stacked,
+        { backgroundColor: useColors()[tone].tint },
+      ]}
     >
       <Icon icon={icon ?? (isAlarming ? CircleAlert : Info)} ink={tone} />
       <Column grow gap="xxs">
@@ -61,5 +67,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: SPACE.md, borderRadius: RADIUS.control },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: SPACE.xs },
   actions: { marginLeft: -SPACE.sm, marginBottom: -SPACE.sm, rowGap: 0 },
 });

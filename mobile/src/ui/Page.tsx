@@ -16,6 +16,9 @@ interface PageProps extends BodyProps {
   action?: ReactNode;
 }
 
+/** As in iOS's own bars, the title grows little, which leaves the room to the page. */
+const TITLE_SCALE = 1.2;
+
 /** A screen that covers the tabs. */
 export function Page({ title, action, ...body }: PageProps): ReactElement {
   const close = useClose();
@@ -23,12 +26,14 @@ export function Page({ title, action, ...body }: PageProps): ReactElement {
   return (
     <AboveKeyboard>
       <View
+        // iOS would drop a view that only lays out, and VoiceOver's escape gesture with it.
+        collapsable={false}
         onAccessibilityEscape={close}
         style={[styles.page, { paddingBottom: Math.max(bottom, SPACE.sm) }]}
       >
         <Row gap="md" style={styles.header}>
           <IconButton icon={ChevronLeft} label="Back" outlined onPress={close} />
-          <Text variant="headline" role="heading" numberOfLines={2} grow>
+          <Text variant="headline" role="heading" maxFontSizeMultiplier={TITLE_SCALE} grow>
             {title}
           </Text>
           {action}

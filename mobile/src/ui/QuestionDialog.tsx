@@ -1,5 +1,5 @@
 import { RADIUS, SHADOW, SPACE } from '@wagelight/theme/metrics';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useOpenQuestion } from '../store/questions';
@@ -11,10 +11,11 @@ import { themedStyles } from './theme';
 export function QuestionDialog(): ReactNode {
   const styles = useStyles();
   const question = useOpenQuestion();
+  const words = useRef<View>(null);
   useEffect(() => {
-    if (!question) return;
+    if (!words.current) return;
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(`${question.title} ${question.message}`);
+    AccessibilityInfo.sendAccessibilityEvent(words.current, 'focus');
   }, [question]);
   if (!question) return null;
 
@@ -22,17 +23,20 @@ export function QuestionDialog(): ReactNode {
   return (
     <SafeAreaView
       role="alertdialog"
-      aria-modal
+      // A view does not pass `aria-modal` on to iOS.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={() => settle(null)}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text variant="headline" role="heading">
-            {title}
-          </Text>
-          <Text>{message}</Text>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <View ref={words} accessible style={styles.words}>
+            <Text variant="headline" role="heading">
+              {title}
+            </Text>
+            <Text>{message}</Text>
+          </View>
           <Column gap="sm" style={styles.choices}>
             {choices.map(({ label, destructive }, index) => (
               <Button
@@ -55,7 +59,7 @@ const useStyles = themedStyles(colors => ({
   scrim: { justifyContent: 'center', backgroundColor: colors.scrim },
   dialog: {
     flexShrink: 1,
-    margin: SPACE.xl,
+    margin: SPACE.lg,
     borderRadius: RADIUS.dialog,
     borderWidth: 1,
     borderColor: colors.border,
@@ -63,5 +67,6 @@ const useStyles = themedStyles(colors => ({
     boxShadow: SHADOW.raised,
   },
   content: { gap: SPACE.sm, padding: SPACE.xl },
+  words: { gap: SPACE.sm },
   choices: { marginTop: SPACE.md },
 }));

@@ -1,8 +1,9 @@
 import { RADIUS, SHADOW, SPACE } from '@wagelight/theme/metrics';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tappable } from './Tappable';
+import { Tappable, type PressHandler } from './Tappable';
 import { Text } from './Text';
+import { useFooterScale } from './textScale';
 import { themedStyles } from './theme';
 
 export interface Option<Value> {
@@ -20,6 +21,40 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
+interface SegmentProps {
+  option: Option<unknown>;
+  group: string;
+  chosen: boolean;
+  onPress: PressHandler;
+}
+
+function Segment({ option, group, chosen, onPress }: SegmentProps): ReactElement {
+  const styles = useStyles();
+  const footerScale = useFooterScale(option.label);
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={option.spoken ?? option.label}
+      // iOS does not speak a group's label.
+      accessibilityHint={group}
+      onPress={onPress}
+      style={[styles.segment, chosen && styles.chosen]}
+      {...footerScale.control}
+    >
+      <Text
+        variant="small"
+        weight="bold"
+        ink={chosen ? 'primary' : 'muted'}
+        centered
+        {...footerScale.text}
+      >
+        {option.label}
+      </Text>
+    </Tappable>
+  );
+}
+
 export function Segments<Value>({
   label,
   options,
@@ -29,23 +64,15 @@ export function Segments<Value>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(option => {
-        const chosen = option.value === value;
-        return (
-          <Tappable
-            key={option.label}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={option.spoken ?? option.label}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
-          >
-            <Text variant="small" weight="bold" ink={chosen ? 'primary' : 'muted'} centered>
-              {option.label}
-            </Text>
-          </Tappable>
-        );
-      })}
+      {options.map(option => (
+        <Segment
+          key={option.label}
+          option={option}
+          group={label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }
@@ -68,7 +95,7 @@ const useStyles = themedStyles(colors => ({
   },
   chosen: {
     backgroundColor: colors.surface,
-    borderColor: colors.softPrimary,
+    borderColor: colors.primary.solid,
     boxShadow: SHADOW.card,
   },
 }));

@@ -9,7 +9,9 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { Body, type BodyProps } from './Body';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { noteTap } from './TapShield';
 import { Text } from './Text';
+import { LARGEST_STANDARD_SCALE } from './textScale';
 import { themedStyles } from './theme';
 
 /** A short form or choice, as tall as its content. Register its screen with `SHEET`. */
@@ -26,7 +28,10 @@ export function Sheet({ title, ...body }: BodyProps & { title: string }): ReactE
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={close}
+        onResponderRelease={event => {
+          noteTap(event);
+          close();
+        }}
       />
       <Animated.View
         role="dialog"
@@ -35,7 +40,12 @@ export function Sheet({ title, ...body }: BodyProps & { title: string }): ReactE
         style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACE.sm) }, rising]}
       >
         <Row style={styles.header}>
-          <Text variant="heading" role="heading" grow>
+          <Text
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={LARGEST_STANDARD_SCALE}
+            grow
+          >
             {title}
           </Text>
           <IconButton icon={X} label="Close" onPress={close} />
@@ -47,7 +57,7 @@ export function Sheet({ title, ...body }: BodyProps & { title: string }): ReactE
 }
 
 const useStyles = themedStyles(colors => ({
-  scrim: { justifyContent: 'flex-end', backgroundColor: colors.scrim, overflow: 'hidden' },
+  scrim: { backgroundColor: colors.scrim, overflow: 'hidden' },
   sheet: {
     flexShrink: 1,
     marginTop: SPACE.lg,

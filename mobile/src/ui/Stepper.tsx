@@ -1,8 +1,9 @@
 import { SPACE } from '@wagelight/theme/metrics';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { announce } from './announce';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { Tappable, type PressHandler } from './Tappable';
@@ -19,9 +20,19 @@ interface StepperProps {
 
 /** A period with arrows to the one before and after, as a row of a `RowCard`. */
 export function Stepper({ title, unit, onStep, onPressTitle }: StepperProps): ReactElement {
+  // VoiceOver stays on the arrow, so it is told where the step led.
+  const hasStepped = useRef(false);
+  useEffect(() => {
+    if (hasStepped.current) announce(title);
+    hasStepped.current = false;
+  }, [title]);
+  const step = (direction: 1 | -1): void => {
+    hasStepped.current = true;
+    onStep(direction);
+  };
   return (
     <Row gap="xxs" style={styles.row}>
-      <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+      <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => step(-1)} />
       <Tappable
         aria-label={`${title}, choose another ${unit}`}
         onPress={onPressTitle}
@@ -31,7 +42,7 @@ export function Stepper({ title, unit, onStep, onPressTitle }: StepperProps): Re
           {title}
         </Text>
       </Tappable>
-      <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onStep(1)} />
+      <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => step(1)} />
     </Row>
   );
 }

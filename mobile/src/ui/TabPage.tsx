@@ -8,6 +8,7 @@ import { Body, type BodyProps } from './Body';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { LARGEST_STANDARD_SCALE } from './textScale';
 
 interface TabPageProps extends BodyProps {
   eyebrow: string;
@@ -22,7 +23,7 @@ export function TabPage({ eyebrow, title, action, ...body }: TabPageProps): Reac
     <View style={[styles.page, { paddingTop: useSafeAreaInsets().top }]}>
       <Row style={styles.header}>
         <Column grow>
-          <Text variant="label" ink="muted" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" ink="muted" maxFontSizeMultiplier={LARGEST_STANDARD_SCALE}>
             {eyebrow}
           </Text>
           <Text variant="title" role="heading">

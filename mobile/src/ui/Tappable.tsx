@@ -1,11 +1,18 @@
 import { MOTION, TARGET } from '@wagelight/theme/metrics';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  type AccessibilityProps,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useServices } from '../services/context';
 import type { Haptic } from '../services/device';
 import { showFailure } from '../store/toasts';
+import { DOUBLE_TAP_WINDOW, noteTap, shieldTap, type Tap } from './TapShield';
 import { useColors } from './theme';
 
 /** If it returns a promise, the control waits for it, and shows a toast if it rejects. */
@@ -21,9 +28,6 @@ export interface TappableProps extends AccessibilityProps {
   onPressOut?: () => void;
 }
 
-/** Start turns into Stop under the finger, so the second tap of a double tap must miss. */
-const DOUBLE_TAP_WINDOW = 400;
-
 /** The base of every control. */
 export function Tappable({
   onPress,
@@ -36,18 +40,22 @@ export function Tappable({
   const { haptics } = useServices();
   const isWaiting = useRef(false);
   const [showsWaiting, setShowsWaiting] = useState(false);
+  const lastTap = useRef<Tap>(null);
+  useLayoutEffect(() => () => shieldTap(lastTap.current), []);
 
   const setWaiting = (waiting: boolean): void => {
     isWaiting.current = waiting;
     setShowsWaiting(waiting);
   };
 
-  const press = (): void => {
+  const press = (event: GestureResponderEvent): void => {
     if (isWaiting.current) return;
+    lastTap.current = noteTap(event);
     haptics.play(haptic);
     const result = onPress();
     if (!(result instanceof Promise)) return;
     setWaiting(true);
+    // Start turns into Stop under the finger, so the second tap of a double tap must miss.
     const pause = new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_WINDOW));
     void Promise.all([result.catch(showFailure), pause]).then(() => setWaiting(false));
   };

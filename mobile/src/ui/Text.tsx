@@ -19,6 +19,9 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+/** A large figure shrinks to fit, as one broken in two would be misread. */
+const ON_ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 export function useInk(ink: Ink): string {
   const colors = useColors();
   return ink === 'muted' ? colors.muted : colors[ink].text;
@@ -44,6 +47,7 @@ export function Text({
   return (
     <PaperText
       maxFontSizeMultiplier={type.mostScale}
+      {...((variant === 'clock' || variant === 'figure') && ON_ONE_LINE)}
       style={[
         styles.text,
         face,

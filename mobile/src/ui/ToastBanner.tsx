@@ -35,22 +35,24 @@ export function ToastBanner(): ReactNode {
           {message}
         </Text>
       </Row>
-      {action && (
-        <Button
-          label={action.label}
-          fill="none"
-          onPress={() => {
-            dismissToast(toast);
-            return action.onPress();
-          }}
+      <Row gap="xxs" style={styles.buttons}>
+        {action && (
+          <Button
+            label={action.label}
+            fill="none"
+            onPress={() => {
+              dismissToast(toast);
+              return action.onPress();
+            }}
+          />
+        )}
+        <IconButton
+          icon={X}
+          label="Dismiss message"
+          ink="muted"
+          onPress={() => dismissToast(toast)}
         />
-      )}
-      <IconButton
-        icon={X}
-        label="Dismiss message"
-        ink="muted"
-        onPress={() => dismissToast(toast)}
-      />
+      </Row>
     </Row>
   );
 }
@@ -70,5 +72,6 @@ const useStyles = themedStyles(colors => ({
     boxShadow: SHADOW.raised,
     pointerEvents: 'box-none',
   },
+  buttons: { maxWidth: '100%' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', pointerEvents: 'none' },
 }));

@@ -17,7 +17,7 @@ interface TypeStyle {
 export const TYPE = {
   clock: { size: 56, leading: 64, weight: 'bold', mostScale: 1.1 },
   figure: { size: 32, leading: 40, weight: 'bold', mostScale: 1.3 },
-  title: { size: 24, leading: 30, weight: 'bold', mostScale: 1.5 },
+  title: { size: 24, leading: 30, weight: 'bold', mostScale: 1.3 },
   lead: { size: 22, leading: 31, weight: 'medium', mostScale: 1.6 },
   headline: { size: 20, leading: 26, weight: 'bold', mostScale: 1.7 },
   heading: { size: 17, leading: 23, weight: 'bold', mostScale: 2 },

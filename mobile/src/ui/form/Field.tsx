@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useAnnouncement } from '../announce';
 import { Column } from '../layout';
 import { Text } from '../Text';
 
@@ -8,17 +9,19 @@ export interface FieldWords {
   error?: string;
 }
 
+interface FieldProps extends FieldWords {
+  children: ReactNode;
+  /** The control says the label itself. On iOS a group of options or a date picker cannot. */
+  isSelfLabelled?: boolean;
+}
+
 /** A label above a control, and its error or hint below. */
-export function Field({
-  label,
-  hint,
-  error,
-  children,
-}: FieldWords & { children: ReactNode }): ReactElement {
+export function Field({ label, hint, error, isSelfLabelled, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <Column gap="xs">
-      <Text variant="label" ink="muted" aria-hidden>
+      <Text variant="label" ink="muted" aria-hidden={isSelfLabelled}>
         {label}
       </Text>
       {children}

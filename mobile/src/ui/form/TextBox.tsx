@@ -1,8 +1,14 @@
 import { RADIUS, SPACE } from '@wagelight/theme/metrics';
 import { TYPE } from '@wagelight/theme/type';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, useWindowDimensions, type TextInput as NativeTextInput } from 'react-native';
+import { useContext, useRef, type ReactElement, type Ref } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput as NativeTextInput,
+} from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { KeepInViewContext } from '../Scroller';
 import { useScheme } from '../theme';
 import { Field, type FieldWords } from './Field';
 
@@ -15,32 +21,57 @@ export function TextBox({
   error,
   inputRef,
   multiline,
+  onFocus,
+  onBlur,
   ...input
 }: TextBoxProps): ReactElement {
+  const keepInView = useContext(KeepInViewContext);
+  const field = useRef<View>(null);
+  const isFocused = useRef(false);
+  const setFocused = (focused: boolean): void => {
+    isFocused.current = focused;
+    keepInView(focused ? field.current : null);
+  };
   const { fontScale } = useWindowDimensions();
   const lineHeight =
     TYPE.heading.leading * Math.min(Math.max(fontScale, 1), TYPE.heading.mostScale);
   return (
-    <Field label={label} hint={hint} error={error}>
-      <TextInput
-        ref={inputRef}
-        mode="outlined"
-        aria-label={label}
-        error={error !== undefined}
-        multiline={multiline}
-        keyboardAppearance={useScheme()}
-        maxFontSizeMultiplier={TYPE.heading.mostScale}
-        outlineStyle={styles.outline}
-        style={[styles.input, !multiline && { height: lineHeight + 2 * SPACE.md }]}
-        contentStyle={
-          multiline && [
-            styles.lines,
-            { minHeight: lineHeight * (input.numberOfLines ?? 1) + 2 * SPACE.md },
-          ]
-        }
-        {...input}
-      />
-    </Field>
+    // It grows with an error or another line of text.
+    <View ref={field} onLayout={() => isFocused.current && keepInView(field.current)}>
+      <Field label={label} hint={hint} error={error} isSelfLabelled>
+        <TextInput
+          ref={inputRef}
+          mode="outlined"
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          error={error !== undefined}
+          multiline={multiline}
+          keyboardAppearance={useScheme()}
+          maxFontSizeMultiplier={TYPE.heading.mostScale}
+          outlineStyle={styles.outline}
+          style={[styles.input, !multiline && { height: lineHeight + 2 * SPACE.md }]}
+          contentStyle={
+            multiline && [
+              styles.lines,
+              {
+                minHeight:
+                  Math.max(lineHeight, TYPE.heading.leading * (input.numberOfLines ?? 1)) +
+                  2 * SPACE.md,
+              },
+            ]
+          }
+          {...input}
+        />
+      </Field>
+    </View>
   );
 }
 

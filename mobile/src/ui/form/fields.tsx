@@ -49,7 +49,7 @@ export function FormText<Typed extends FieldValues, Clean>({
   );
 }
 
-/** For money, percentages and hours. */
+/** For money, percentages and hours. The keypad has no Return, so iOS gets a Next or Done bar. */
 export function FormNumber<Typed extends FieldValues, Clean>(
   props: FormTextProps<Typed, Clean>,
 ): ReactElement {

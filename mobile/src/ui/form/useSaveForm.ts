@@ -7,11 +7,11 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 import { useClose } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/context';
 import { describeFailure } from '../../store/toasts';
+import { announce } from '../announce';
 import { useDiscardGuard } from './useDiscardGuard';
 
 interface SaveFormOptions<Typed, Clean> {
@@ -51,7 +51,7 @@ export function useSaveForm<Typed extends FieldValues, Clean>({
 
   const refuse = (message: unknown): void => {
     haptics.play('error');
-    if (typeof message === 'string') AccessibilityInfo.announceForAccessibility(message);
+    if (typeof message === 'string') announce(message);
   };
 
   const submit = form.handleSubmit(
