@@ -1,9 +1,9 @@
-import { ALL_TIME, UTC_DAY } from '@wagelight/core/time/calendar';
+import { ALL_TIME } from '@wagelight/core/time/calendar';
 import { sql, type RawBuilder } from 'kysely';
 
-/** Wider than any time that the app accepts or that a phone's clock can be set to. */
-export const EARLIEST = -2 * UTC_DAY;
-export const LATEST = Date.UTC(2200, 0);
+/** Every year that a date picker can give: one slip must not make all later copies useless. */
+export const EARLIEST = Date.parse('0000-01-01T00:00:00Z');
+export const LATEST = Date.parse('9999-12-31T23:59:59Z');
 
 type Value = RawBuilder<unknown>;
 
@@ -38,7 +38,7 @@ const COLUMNS: Record<Kind, string> = {
   month: 'firstMonth lastMonth month deductions.from monthlyCosts.from thresholds.from',
   other: `alertAt80 alertAtGoal archived byHand clientName copy counts dailySeconds dayOfMonth
     goalHours hour how incrementMinutes isOn isPrivate isSetAside keyword kind knownSentence
-    label lines meaning method minute monthAndDay mood name note offsetMinutes preset
+    label lines meaning method minute monthAndDay mood name note notes.day offsetMinutes preset
     receipt recipient repeat text verdict weekStartsOn weekday weeklySeconds words
     workerName year zone`,
 };

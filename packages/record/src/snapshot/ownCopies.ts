@@ -14,8 +14,8 @@ export interface Remembered<Value> {
 }
 
 /**
- * The files that this install wrote, oldest first: the only ones that it ever removes. A phone set
- * up from a device backup inherits the list as it was, so it cannot touch a later copy.
+ * The files that this install wrote, oldest first: the only ones that it ever removes. A phone that
+ * inherited an old list still could not touch a later copy.
  */
 export interface OwnCopies {
   store: SnapshotStore;
