@@ -28,7 +28,9 @@ export const native = {
   NotifeeApiModule: emitting({
     getNotificationSettings: async () => ({ authorizationStatus: -1 }),
     requestPermission: async () => ({ authorizationStatus: 1 }),
-    cancelTriggerNotifications: async () => pendingNotifications.clear(),
+    getTriggerNotificationIds: async () => [...pendingNotifications.keys()],
+    cancelTriggerNotificationsWithIds: async ids =>
+      ids.forEach(id => pendingNotifications.delete(id)),
     cancelAllNotifications: async () => pendingNotifications.clear(),
     async createTriggerNotification(notification, { timestamp }) {
       pendingNotifications.set(notification.id, { ...notification, timestamp });
