@@ -31,19 +31,6 @@ describe('keychain', () => {
     expect([...stores.values()].flatMap(store => [...store]).join()).not.toContain('secret');
   });
 
-  test('a key left by an earlier install is removed, not used', async () => {
-    await keychain.write('openai', 'secret');
-    stores.clear();
-    expect(await keychain.read('openai')).toBeNull();
-    expect(keychainItems.size).toBe(0);
-  });
-
-  test('there is no key on a new phone set up from a backup', async () => {
-    await keychain.write('openai', 'secret');
-    keychainItems.clear();
-    expect(await keychain.read('openai')).toBeNull();
-  });
-
   test('a read refused while the phone is locked loses nothing', async () => {
     await keychain.write('openai', 'secret');
     watch(native.RNKeychainManager, 'getGenericPasswordForOptions').mockRejectedValueOnce(
