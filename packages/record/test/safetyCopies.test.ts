@@ -8,7 +8,7 @@ import { restoreSnapshot } from '../src/snapshot/restore';
 import { pruneSafetyCopies, withSafetyCopy } from '../src/snapshot/safetyCopies';
 import { writeCopy } from '../src/snapshot/writeCopy';
 import { deleteClient } from '../src/work/clients';
-import { addSittings, jsonOf, memoryFolder, restore } from './testCopies';
+import { addSittings, fullRecord, jsonOf, memoryFolder, restore } from './testCopies';
 import { local, testRecord } from './testRecord';
 
 let app, clientId, safetyCopies, iCloud, deleteSafely;
@@ -29,6 +29,15 @@ test('what goes with a client counts its running clock, and no one else’s time
   await app.addSitting(other, ['2027-01-11 08:00', '2027-01-11 09:00']);
   await app.addSitting(clientId, ['2027-01-12 08:30', null]);
   expect(await loss(clientId)).toBe('41 sittings (40 hours 30 minutes)');
+});
+
+test('only the logged reports that name a client are said to outlive it', async () => {
+  const full = await fullRecord();
+  await full.addClient('20', 'Unreported');
+  const reports = [];
+  for (const { id } of await full.driver.execute('SELECT id FROM clients ORDER BY name', []))
+    reports.push((await full.read(readClientHoldings, id, full.phone.now)).reports);
+  expect(reports).toEqual([1, 1, 0]);
 });
 
 test('a deleted client’s 40 sittings come back from the suggested copy', async () => {
@@ -68,6 +77,20 @@ test('the last three are kept, whatever the clock said, for 30 days at most', as
   expect(await numbersAt('2027-01-14 09:00')).toEqual([2, 3, 4]);
   expect(await numbersAt('2027-02-12 08:59')).toEqual([2, 3]);
   expect(await numbersAt('2027-02-12 09:00')).toEqual([3]);
+});
+
+test('trying several copies pushes out neither the record nor a deleted client', async () => {
+  const other = await testRecord();
+  await other.addClient();
+  const snapshot = parseCopy(await jsonOf(other));
+  await addSittings(app, await app.addClient('30', 'Elm Care'), 2, local('2027-01-11 09:00'));
+  await deleteSafely(clientId);
+  for (let tries = 0; tries < 5; tries++) {
+    app.phone.now += 60_000;
+    await app.run(withSafetyCopy(safetyCopies, 'restore', restoreSnapshot), { snapshot });
+    await pruneSafetyCopies(safetyCopies, app.phone.now);
+  }
+  expect(safetyCopies.sittings()).toEqual([42, 2, 0]);
 });
 
 test('the list names each file’s trouble, and waits for a later copy that is downloading', async () => {

@@ -9,6 +9,8 @@ export interface ClientHoldings {
   seconds: number;
   notes: number;
   paychecks: number;
+  /** Logged wage reports that name the client. They stay. */
+  reports: number;
 }
 
 /** "40 sittings (80 hours), 3 notes and 1 paycheck". Null if nothing was recorded for the client. */

@@ -1,8 +1,8 @@
 import { groupBy } from '../collections';
 import { monthOf, UTC_DAY } from '../time/calendar';
-import type { Instant, Zone } from '../time/instant';
+import { HOUR, type Instant, type Zone } from '../time/instant';
 import { dayOf } from '../time/zone';
-import { rowCountOf, safetyNumberOf, savedAtOf } from './names';
+import { rowCountOf, safetyNumberOf, safetyReasonOf, savedAtOf } from './names';
 
 const DAILY_COPIES = 7;
 const MONTHLY_COPIES = 3;
@@ -31,11 +31,20 @@ export function outdatedCopies(written: readonly string[], zone: Zone): string[]
   return written.filter(name => !kept.includes(name));
 }
 
+/** Saved between two restores in one hour, it holds little but the copy that was being tried. */
+function isOfTriedCopy(name: string, previous = ''): boolean {
+  const apart = Math.abs((savedAtOf(name) ?? 0) - (savedAtOf(previous) ?? 0));
+  return apart < HOUR && [name, previous].every(each => safetyReasonOf(each) === 'restore');
+}
+
+/** Trying one copy after another must not push out the record from before the first try. */
 export function outdatedSafetyCopies(names: readonly string[], now: Instant): string[] {
-  return [...names]
-    .sort((a, b) => safetyNumberOf(b) - safetyNumberOf(a))
-    .filter(
-      (name, index) =>
-        index >= SAFETY_COPIES || now - (savedAtOf(name) ?? 0) >= SAFETY_DAYS * UTC_DAY,
-    );
+  const newestFirst = names
+    .filter(name => now - (savedAtOf(name) ?? 0) < SAFETY_DAYS * UTC_DAY)
+    .sort((a, b) => safetyNumberOf(b) - safetyNumberOf(a));
+  const tried = newestFirst.filter(
+    (name, index) => index > 0 && isOfTriedCopy(name, newestFirst[index + 1]),
+  );
+  const byWorth = [...newestFirst.filter(name => !tried.includes(name)), ...tried];
+  return names.filter(name => !byWorth.slice(0, SAFETY_COPIES).includes(name));
 }

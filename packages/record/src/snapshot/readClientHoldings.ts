@@ -16,6 +16,8 @@ export function readClientHoldings(db: Db, id: Id, now: Instant): Promise<Client
       (SELECT total(max(0, ifnull("end", ${now}) - start)) / ${SECOND}
         FROM segments WHERE sittingId IN (${sittings})) AS seconds,
       (SELECT count(*) FROM notes WHERE sittingId IN (${sittings})) AS notes,
-      (SELECT count(*) FROM paychecks WHERE clientId = ${id}) AS paychecks`,
+      (SELECT count(*) FROM paychecks WHERE clientId = ${id}) AS paychecks,
+      (SELECT count(*) FROM reports WHERE clientId = ${id}
+        OR id IN (SELECT reportId FROM reportedMonths WHERE instr(lines, ${id}))) AS reports`,
   );
 }
