@@ -15,7 +15,7 @@ import { Failure } from '../ui/Placeholder';
 type Launch = { record: OpenRecord } | { problem: string };
 
 const WILL_NOT_OPEN =
-  'Nothing in it has been changed or replaced. Check that your phone has free space, restart it, and try again. Do not delete the app: that would delete the record too.';
+  'Nothing in it has been changed or replaced. Check that your phone has free space, restart it, and try again. Deleting the app deletes the record too. Do that only if the Files app shows a recent copy in iCloud Drive’s Wagelight folder, which a new install can restore.';
 
 async function launch(services: Services): Promise<Launch> {
   try {

@@ -3,6 +3,7 @@ import { createCopyKeeper } from '../src/snapshot/copyKeeper';
 import { readSnapshot } from '../src/snapshot/format';
 import { listCopies, suggestedCopy } from '../src/snapshot/listCopies';
 import { deleteClient } from '../src/work/clients';
+import { startClock, stopClock } from '../src/work/clock';
 import { addSittings, jsonOf, memoryFolder, restore } from './testCopies';
 import { local, testRecord } from './testRecord';
 
@@ -66,6 +67,19 @@ describe('when the copy is written', () => {
     await phone.wait(1);
     expect(iCloud.sittings()).toEqual([2]);
     expect(phone.status).toEqual({ state: 'uploaded', uploadedAt: phone.app.phone.now });
+  });
+
+  test('as soon as the clock stops, also one that was running at launch', async () => {
+    await phone.app.run(startClock, { clientId: await phone.work(0), taskName: 'Drafting' });
+    await phone.wait(10);
+    expect(iCloud.sittings()).toEqual([]);
+    phone.kill();
+
+    const relaunched = await launch(iCloud, phone);
+    await relaunched.wait(1);
+    await phone.app.run(stopClock, null);
+    await relaunched.wait(0);
+    expect([...iCloud.files.values()]).toEqual([await jsonOf(phone.app)]);
   });
 
   test('never while off, for an empty record, or twice for the same record', async () => {
@@ -135,6 +149,19 @@ describe('when the copy is written', () => {
     await phone.keeper.save();
     expect(iCloud.sittings()).toEqual([1]);
   });
+});
+
+test('an upload counts as waiting after five seconds, and until it has gone', async () => {
+  const stateAfter = async seconds => (await phone.wait(seconds), phone.status.state);
+  await phone.workDaily(1);
+  iCloud.isOnline = false;
+  await phone.work(1);
+  expect([await stateAfter(60), await stateAfter(4)]).toEqual(['just-saved', 'just-saved']);
+  expect(await stateAfter(1)).toBe('waiting');
+  await phone.work(1);
+  expect(await stateAfter(60)).toBe('waiting');
+  iCloud.isOnline = true;
+  expect(await stateAfter(5)).toBe('uploaded');
 });
 
 describe('a copy never destroys a better one', () => {

@@ -15,9 +15,8 @@ export function CopyBanner(): ReactNode {
   const { data: isEmpty = true } = useRecordQuery(readIsEmpty);
   const [isOn, setIsOn] = useCopySwitch();
   const [isHidden, setIsHidden] = useFlag(offBannerHiddenFlag);
-  if (isEmpty) return null;
   if (isOn) return <CopyTrouble />;
-  if (isHidden) return null;
+  if (isEmpty || isHidden) return null;
 
   const turnOn = async (): Promise<void> => {
     await setIsOn(true);

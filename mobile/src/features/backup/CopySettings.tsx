@@ -40,7 +40,7 @@ export function CopySettings(): ReactElement {
           onPress={() => navigation.navigate('Restore')}
         />
       </RowCard>
-      {isOn && isEmpty === false && <CopyTrouble />}
+      <CopyTrouble />
     </Section>
   );
 }

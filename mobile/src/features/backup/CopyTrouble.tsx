@@ -1,8 +1,10 @@
-import type { CopyStatus } from '@wagelight/record/snapshot/copyKeeper';
+import { isKeepingUp, type CopyStatus } from '@wagelight/record/snapshot/copyKeeper';
+import { readIsEmpty } from '@wagelight/record/snapshot/schema';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { useCopyKeeper, useCopyStatus } from '../../store/iCloudCopy';
+import { useRecordQuery } from '../../data/useRecordQuery';
+import { useCopyKeeper, useCopyStatus, useCopySwitch } from '../../store/iCloudCopy';
 import { Notice } from '../../ui/Notice';
 
 const STILL_HERE = 'Your record is saved on this phone.';
@@ -20,11 +22,13 @@ function causeOf(status: CopyStatus): string | null {
   }
 }
 
-/** Says so when the copy is failing or has not left the phone. */
+/** Says so when the copy is on, and is failing or has not left the phone. */
 export function CopyTrouble(): ReactNode {
   const status = useCopyStatus();
   const keeper = useCopyKeeper();
-  if (!status || status.state === 'uploaded') return null;
+  const [isOn] = useCopySwitch();
+  const { data: isEmpty = true } = useRecordQuery(readIsEmpty);
+  if (!isOn || isEmpty || !status || isKeepingUp(status)) return null;
 
   const cause = causeOf(status);
   return cause === null ? (

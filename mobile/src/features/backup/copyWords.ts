@@ -28,5 +28,5 @@ export function copyHint(copy: ListedCopy): string {
 export function restoreWarning(copy: RowCounts, record: RowCounts): string {
   const holds = `This copy has ${describeContents(copy)}.`;
   if (totalRows(record) === 0) return `${holds} There is nothing on this phone to replace.`;
-  return `${holds}\n\nIt replaces the record on this phone, which has ${describeContents(record)}.\n\n${SAFETY_PROMISE}`;
+  return `${holds}\n\nIt replaces the record on this phone, which has ${describeContents(record)}. Anything that is not in the copy will go.\n\n${SAFETY_PROMISE}`;
 }

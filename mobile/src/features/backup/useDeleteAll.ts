@@ -1,6 +1,7 @@
 import { inWords } from '@wagelight/core/copies/contents';
 import { isCopyName } from '@wagelight/core/copies/names';
 import { count } from '@wagelight/core/text';
+import { isKeepingUp } from '@wagelight/record/snapshot/copyKeeper';
 import { eraseRecord, shrinkFile } from '@wagelight/record/snapshot/erase';
 import type { SnapshotFolder } from '@wagelight/record/snapshot/store';
 import { useRecord } from '../../data/recordContext';
@@ -9,7 +10,7 @@ import { clearKeychain } from '../../services/clearKeychain';
 import { useServices } from '../../services/context';
 import { loadFlags } from '../../store/flags';
 import { startAfresh } from '../../store/freshStart';
-import { useCopyKeeper } from '../../store/iCloudCopy';
+import { useCopyKeeper, useCopyStatus, useCopySwitch } from '../../store/iCloudCopy';
 import { ask, confirm } from '../../store/questions';
 import { showToast, type Toast } from '../../store/toasts';
 import { forgetOldRecord } from './forgetOldRecord';
@@ -32,14 +33,18 @@ async function removeCopies(folder: SnapshotFolder): Promise<void> {
 }
 
 /** Null if the user backs out. */
-async function askAboutICloud(iCloud: SnapshotFolder): Promise<ICloudFate | null> {
+async function askAboutICloud(
+  iCloud: SnapshotFolder,
+  isUpToDate: boolean,
+): Promise<ICloudFate | null> {
   const copies = (await iCloud.list().catch(() => null))?.filter(isCopyName);
   if (!copies) return 'unreachable';
   if (copies.length === 0) return 'none';
   await new Promise<void>(resolve => setTimeout(resolve, PAUSE_BETWEEN_QUESTIONS));
+  const caution = isUpToDate ? '' : '\n\nYour latest changes may not have reached iCloud.';
   return ask<ICloudFate>({
     title: 'Delete your iCloud copies too?',
-    message: `Your iCloud Drive holds ${count(copies.length, 'copy', 'copies')}, counting any from other phones. Without one, your record cannot be brought back.`,
+    message: `Your iCloud Drive holds ${count(copies.length, 'copy', 'copies')}, counting any from other phones. Without one, your record cannot be brought back.${caution}`,
     choices: [
       { answer: 'keep', label: 'Delete from this phone only' },
       { answer: 'delete', label: 'Delete iCloud copies too', destructive: true },
@@ -67,6 +72,7 @@ export function useDeleteAll(): () => Promise<void> {
   const record = useRecord();
   const run = useRun();
   const keeper = useCopyKeeper();
+  const [isCopyOn] = useCopySwitch();
 
   return async () => {
     const isSure = await confirm({
@@ -76,7 +82,10 @@ export function useDeleteAll(): () => Promise<void> {
       label: 'Delete all data',
       destructive: true,
     });
-    const fate = isSure ? await askAboutICloud(iCloud) : null;
+    if (!isSure) return;
+    // Someone who is moving to another phone keeps the copies, and needs the last minute in them.
+    await keeper.save();
+    const fate = await askAboutICloud(iCloud, isCopyOn && isKeepingUp(useCopyStatus.getState()));
     if (fate === null) return;
 
     await run(eraseRecord, undefined);

@@ -8,14 +8,20 @@ import {
   type OwnCopies,
   type Remembered,
 } from './ownCopies';
+import { watchForEndedSitting } from './sittingWatch';
 import type { UploadStatus } from './store';
 
 const SAVE_DELAY = MINUTE;
 const UPLOAD_CHECK_DELAY = 5 * SECOND;
 
+/** A new copy is `just-saved`, and `waiting` only if it has not left by the first check. */
 export type CopyStatus = (
-  UploadStatus | { state: 'unavailable' | 'not-saved' | 'nothing-saved-yet' }
+  UploadStatus | { state: 'just-saved' | 'unavailable' | 'not-saved' | 'nothing-saved-yet' }
 ) & { uploadedAt?: Instant | null };
+
+export function isKeepingUp(status: CopyStatus | null): boolean {
+  return status?.state === 'uploaded' || status?.state === 'just-saved';
+}
 
 interface Surroundings extends OwnCopies {
   record: OpenRecord;
@@ -29,7 +35,7 @@ interface Surroundings extends OwnCopies {
 /** Decides when the iCloud copy is written. Its jobs take turns, and a failure becomes a status. */
 export interface CopyKeeper {
   noteChange: () => Promise<void>;
-  /** Call it each second. It saves a change that has waited its minute, and follows an upload. */
+  /** Call it each second. It saves an ended sitting or a minute-old change, and follows an upload. */
   tick: () => Promise<void>;
   /** Saves now, unless the latest copy already holds this record. */
   save: () => Promise<void>;
@@ -41,6 +47,7 @@ export interface CopyKeeper {
 
 export function createCopyKeeper(surroundings: Surroundings): CopyKeeper {
   const { record, store, clock, isOn, changedAt, onStatus } = surroundings;
+  const hasSittingEnded = watchForEndedSitting(record);
   let lastJob = Promise.resolve();
   let jobCount = 0;
   let changeCount = 0;
@@ -49,6 +56,10 @@ export function createCopyKeeper(surroundings: Surroundings): CopyKeeper {
   // A clock that was set back must not put anything off.
   const hasPassed = (delay: number, since: Instant): boolean =>
     clock.now() < since || clock.now() >= since + delay;
+
+  const isIn = (...states: CopyStatus['state'][]): boolean =>
+    states.some(state => state === lastReport?.state);
+  const hasFailed = (): boolean => isIn('not-saved', 'unavailable');
 
   function report(status: CopyStatus): void {
     lastReport = { state: status.state, at: clock.now() };
@@ -81,11 +92,10 @@ export function createCopyKeeper(surroundings: Surroundings): CopyKeeper {
     if (changeCount !== changesSeen) await changedAt.set(now);
 
     const { latest, uploadedAt } = await reviewCopies(surroundings, clock.zone());
-    report({ ...(latest ?? { state: 'nothing-saved-yet' }), uploadedAt });
+    const wasWell = !lastReport || isIn('uploaded');
+    if (latest?.state === 'waiting' && wasWell) report({ state: 'just-saved', uploadedAt });
+    else report({ ...(latest ?? { state: 'nothing-saved-yet' }), uploadedAt });
   }
-
-  const hasFailed = (): boolean =>
-    lastReport?.state === 'not-saved' || lastReport?.state === 'unavailable';
 
   const save = withICloud(saveNow);
   const check = withICloud(async () => {
@@ -105,8 +115,9 @@ export function createCopyKeeper(surroundings: Surroundings): CopyKeeper {
     },
     async tick() {
       if (jobCount > 0 || !lastReport || !isOn()) return;
+      if (await hasSittingEnded(changeCount)) return save();
       const owedSince = hasFailed() ? lastReport.at : changedAt.get();
-      const isUploading = lastReport.state === 'waiting' || lastReport.state === 'failed';
+      const isUploading = isIn('just-saved', 'waiting', 'failed');
       if (owedSince !== null && hasPassed(SAVE_DELAY, owedSince)) await save();
       else if (isUploading && hasPassed(UPLOAD_CHECK_DELAY, lastReport.at)) await check();
     },
