@@ -28,7 +28,7 @@ test('acceptance 9: two unprompted completions leave only a keyword', async ({ o
   const phone = await openApp();
   await openTab(page, 'Measures');
   await option(page, 'SSI').click();
-  await expect(words(page, /Reporting Wages for SSI · read Jan 7, 2027/)).toBeVisible();
+  await expect(words(page, /Reporting Wages for SSI\sSource read Jan 7, 2027/)).toBeVisible();
   await field(page, WAGES_FIELD).pressSequentially(OWN_WORDS);
   await expectAccessible(page);
   expect(await phone.notifications()).toMatchObject({ permission: 'not-asked', pending: [] });
@@ -70,6 +70,7 @@ test('Today names a reminder, a tap opens its rule, and a prompted completion le
   await phone.setTime('2027-03-01 10:00');
   await tap(page, WAGES_DONE);
   await expect(preview(page)).toHaveText('Send my wages in');
+  await expect(words(page, /^Done on your own/)).toBeVisible();
   await tap(page, 'Undo');
   await expect(preview(page)).toHaveText(OWN_WORDS);
   await tap(page, 'Undo Feb 3, 2027');

@@ -13,8 +13,8 @@ const NOW_READS: Record<Level, string> = {
   3: 'This reminder will no longer be sent.',
 };
 
-function describe(before: Measure, { verdict, level }: Marked): string {
-  if (before.level === SILENT) return 'Done.';
+function describe({ verdict, level }: Marked): string {
+  if (verdict === 'prompted' && level === SILENT) return 'Done.';
   return {
     unprompted: `Done on your own. ${NOW_READS[level]}`,
     prompted: 'Done. A reminder had come due, so it stays the same.',
@@ -33,7 +33,7 @@ export function DoneButton({ measure, fill }: DoneButtonProps): ReactElement {
     const marked = await run(markDone, rule.id);
     showToast({
       tone: 'success',
-      message: describe(measure, marked),
+      message: describe(marked),
       action: { label: 'Undo', onPress: () => run(undoCompletion, marked.id) },
     });
   };

@@ -35,7 +35,7 @@ export function RuleSentence({ measure }: { measure: Measure }): ReactElement {
       {rule.amount && <YearAmount preset={rule.amount} />}
       {[...groupBy(rule.sources, ({ readOn }) => readOn)].map(([readOn, sources]) => (
         <Text key={readOn} variant="small" ink="muted">
-          {`${sources.map(({ name }) => name).join('; ')} · read ${formatDate(readOn)}`}
+          {`${sources.map(({ name }) => name).join('; ')}\nSource read ${formatDate(readOn)}`}
         </Text>
       ))}
       {formerSentence !== null && (
