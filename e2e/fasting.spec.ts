@@ -127,7 +127,9 @@ test('a late tap, a forgotten fast and a clock set back are put right', async ({
   await expect(words(page, /clock has been set back/)).toBeVisible();
   await fill(page, { 'Start time': '08:00' });
   await tap(page, 'Save');
-  await expect(words(page, /clashes with your fast from Jan 12, 7:00 PM to 9:00 AM/)).toBeVisible();
+  await expect(
+    words(page, /clashes with your fast from Jan 12, 7:00 PM to Jan 13, 9:00 AM/),
+  ).toBeVisible();
   await fill(page, { 'Start time': '12:00' });
   await tap(page, 'Save');
   await expect(ring(page, 'Ended early: 1 hour of 16 hours')).toBeVisible();

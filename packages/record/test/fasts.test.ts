@@ -89,7 +89,10 @@ test('an end entered as the minute of the goal completes the fast, whatever its 
 test('hours are real hours across a clock change and a journey', async () => {
   const t = await fasting('2027-03-13 20:00');
   t.setTime('2027-03-14 06:00', 'America/Los_Angeles');
-  expect(await t.summary()).toMatchObject({ seconds: 12 * 3600, finish: '1:00 PM New York time' });
+  expect(await t.summary()).toMatchObject({
+    seconds: 12 * 3600,
+    finish: 'Mar 14, 1:00 PM New York time',
+  });
   await expect(t.correct({ start: wall('2027-03-14 02:30') })).rejects.toThrow('clocks skipped');
 });
 
@@ -113,7 +116,7 @@ test('times to come, a second fast and a clash are refused; touching is not', as
     message: 'That time has not come yet.',
   });
   await expect(t.correct({ start: wall('2027-01-13 11:59') }, id)).rejects.toThrow(
-    'your fast from Jan 12, 8:00 PM to 12:00 PM',
+    'your fast from Jan 12, 8:00 PM to Jan 13, 12:00 PM',
   );
   await expect(t.correct({ isGoing: true })).rejects.toThrow('clashes');
   expect(await t.dump()).toEqual(before);

@@ -29,6 +29,7 @@ export interface FastSummary {
   /** How much of the goal has passed, from 0 to 1. */
   share: number;
   started: string;
+  /** Read after `started`, so it has a date only if that is another day. */
   finish: string;
   /** "3 hours 5 minutes of 16 hours" */
   length: string;
@@ -43,7 +44,7 @@ export function summarizeFast(fast: Fast, at: Occasion): FastSummary {
     seconds,
     share: Math.min(1, (seconds * SECOND) / (fast.goalHours * HOUR)),
     started: formatPastStamp(fast.start, fast.zone, at),
-    finish: formatPastStamp(finishTime(fast), fast.zone, at),
+    finish: formatPastStamp(finishTime(fast), fast.zone, { ...at, now: fast.start }),
     // Rounded down, so that a fast just short of its goal does not read as having met it.
     length: `${speakDuration(seconds - (seconds % 60))} of ${count(fast.goalHours, 'hour')}`,
   };

@@ -18,10 +18,7 @@ export function GoalSheet({ route }: ScreenProps<'FastGoal'>): ReactElement {
   const form = useSaveForm({
     schema,
     initial: { goalHours: String(route.params.goalHours) },
-    save({ goalHours }) {
-      chooseGoal(goalHours);
-      return Promise.resolve();
-    },
+    save: ({ goalHours }) => chooseGoal(goalHours),
   });
   const pick = (hours: number): void => {
     chooseGoal(hours);
