@@ -2,13 +2,13 @@ import { keyForm } from '@wagelight/coach/account';
 import { PROVIDERS } from '@wagelight/coach/providers';
 import { COACH_PROVIDERS } from '@wagelight/core/fasting/provider';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import type { ScreenProps } from '../../../navigation/routes';
 import { FormText } from '../../../ui/form/fields';
+import { FormChoice } from '../../../ui/form/FormChoice';
 import { FormSheet } from '../../../ui/form/FormSheet';
 import { useSaveForm } from '../../../ui/form/useSaveForm';
+import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
-import { Segments } from '../../../ui/Segments';
 import { Text } from '../../../ui/Text';
 import { useSetKey } from './useSetKey';
 
@@ -21,15 +21,12 @@ export function KeySheet({ route }: ScreenProps<'CoachKey'>): ReactElement {
     initial: { provider: present ?? COACH_PROVIDERS[0], key: '' },
     save: useSetKey(),
   });
-  const { value: provider, onChange } = useController({
-    control: form.control,
-    name: 'provider',
-  }).field;
+  const provider = form.watch('provider');
   const { name, keyPage } = PROVIDERS[provider];
 
   return (
     <FormSheet title="Provider and key" form={form} saveLabel="Save key">
-      <Segments label="Provider" options={OPTIONS} value={provider} onChange={onChange} />
+      <FormChoice form={form} name="provider" label="Provider" options={OPTIONS} />
       <FormText
         form={form}
         name="key"
@@ -40,9 +37,15 @@ export function KeySheet({ route }: ScreenProps<'CoachKey'>): ReactElement {
         autoComplete="off"
         autoCorrect={false}
       />
-      <Text variant="small" ink="muted" selectable>
-        Make a key at {keyPage}. {name}’s usage charges apply.
-      </Text>
+      <Column>
+        <Text variant="small" ink="muted">
+          {name} charges you for each question. Make a key at:
+        </Text>
+        {/* On its own, because iOS copies the whole of a text. */}
+        <Text variant="small" selectable>
+          {keyPage}
+        </Text>
+      </Column>
       {present !== null && provider !== present && (
         <Notice
           message={`This removes your ${PROVIDERS[present].name} key and starts a new chat. Nothing goes to ${name} until you agree.`}
