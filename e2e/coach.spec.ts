@@ -67,7 +67,9 @@ test('from a key to an answer: what was shown is what goes, and the key stays pu
 
   await expect(words(page, 'What goes to OpenAI')).toBeVisible();
   await expect(words(page, /OpenAI’s usage charges/)).toBeVisible();
-  const shown = words(page, /^I have been fasting for 13 hours/);
+  await expect(words(page, /^I have been fasting for 13 hours/)).toBeVisible();
+  await phone.setTime('2027-01-12 11:00');
+  const shown = words(page, /^I have been fasting for 15 hours/);
   await expect(shown).not.toContainText('Slept badly');
   await toggle(page, /^Last three journal entries/).click();
   await expect(shown).toContainText('Slept badly');

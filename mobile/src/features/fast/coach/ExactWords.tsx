@@ -1,9 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import type { CoachMessage } from '@wagelight/coach/client';
 import { sharedMessages, type Ticks } from '@wagelight/coach/sharing';
 import { readBackground } from '@wagelight/record/coach/readBackground';
 import { useState, type ReactElement } from 'react';
-import { useRecordQuery } from '../../../data/useRecordQuery';
-import { useLiveClock } from '../../../store/liveClock';
+import { useRecord } from '../../../data/recordContext';
+import { useServices } from '../../../services/context';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
@@ -18,8 +19,12 @@ const SPEAKERS: Record<CoachMessage['role'], string> = {
 
 /** The very messages that a question would be sent with now. */
 export function ExactWords({ ticks }: { ticks: Ticks }): ReactElement {
-  const [{ now }] = useState(useLiveClock.getState);
-  const query = useRecordQuery(readBackground, now);
+  const record = useRecord();
+  const { device } = useServices();
+  const query = useQuery({
+    queryKey: ['coach-background'],
+    queryFn: () => record.read(readBackground, device.now()),
+  });
   const [withInstructions, setWithInstructions] = useState(false);
   return (
     <Card label="The exact words, if you asked now">

@@ -54,6 +54,10 @@ export function SharingTerms({ provider, ticks, onChange }: SharingTermsProps): 
           The coach is an AI and can be wrong. It is not medical advice. You can withdraw your
           consent at any time, from the chat or in Settings.
         </Text>
+        <Text variant="small" ink="muted">
+          If {name} no longer has your model, Wagelight also uses your key to ask which models it
+          has.
+        </Text>
       </Card>
     </>
   );
