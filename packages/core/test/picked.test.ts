@@ -77,6 +77,16 @@ test.each([
   expect(form.set('end', time).get('end')).toBe(local(end));
 });
 
+test.each([
+  ['2027-01-31 23:50', '2027-02-01 06:00', '00:10', '2027-02-01 00:10'],
+  ['2027-02-01 00:10', '2027-02-01 06:00', '23:50', '2027-01-31 23:50'],
+  ['2027-02-01 09:00', '2027-02-01 23:00', '21:00', '2027-02-01 21:00'],
+  ['2027-02-01 21:00', '2027-02-01 23:00', '09:00', '2027-02-01 09:00'],
+])('a sitting from %s to %s, begun at %s instead, keeps its end', (from, until, time, start) => {
+  const form = formOf(planSitting, sitting(from, until), '2027-02-05 12:00').set('start', time);
+  expect([form.get('start'), form.get('end')]).toEqual([local(start), local(until)]);
+});
+
 test('an earlier start, and a break in a night shift, find their side of midnight', () => {
   const earlier = formOf(planSitting, sitting('2027-01-12 00:10'), '2027-01-12 00:30');
   expect(earlier.set('start', '23:50').get('start')).toBe(local('2027-01-11 23:50'));

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, spanSeconds, type Instant, type Span } from '../time/instant';
+import { dayOf, instantAt } from '../time/zone';
 import { isClockSetBack } from '../work/clock';
 import { breakStart, type Sitting } from '../work/sitting';
 import type { TimesPlan } from './picked';
@@ -7,6 +8,7 @@ import { isOverlong } from './stillWorking';
 
 export const USUAL_SHIFT = 8 * HOUR;
 const USUAL_BREAK = 30 * MINUTE;
+const FEW_HOURS = 6 * HOUR;
 
 export function closed({ start, end }: Span, now: Instant): TimesPlan['shown'] {
   return { start, end: end ?? Math.max(start, now) };
@@ -16,7 +18,10 @@ export function planSitting(sitting: Sitting, now: Instant): TimesPlan {
   const { zone, start, end } = sitting;
   if (end === null)
     return { zone, shown: { start, end: start }, isStartOnly: true, startNear: start };
-  return { zone, shown: closed(sitting, now) };
+  // The date stays put, unless the start moves only a few hours and so crosses midnight.
+  const noon = instantAt({ day: dayOf(start, zone), hour: 12, minute: 0 }, zone);
+  const startNear = Math.min(Math.max(noon, start - FEW_HOURS), start + FEW_HOURS);
+  return { zone, shown: closed(sitting, now), startNear };
 }
 
 /** For a task, break or note. */
