@@ -5,6 +5,7 @@ import { useAutosave } from '../../data/useAutosave';
 import { useRun } from '../../data/useRun';
 import type { ScreenProps } from '../../navigation/routes';
 import { useClose } from '../../navigation/useAppNavigation';
+import { showToast } from '../../store/toasts';
 import { useLiveWords } from '../../store/useLive';
 import { Button } from '../../ui/Button';
 import { TextBox } from '../../ui/form/TextBox';
@@ -30,6 +31,7 @@ export function NoteSheet({ route }: ScreenProps<'Note'>): ReactElement {
     if (!(await save({ ...note, stop }))) return;
     liftGuard();
     close();
+    if (stop && note.text.trim() !== '') showToast({ tone: 'success', message: 'Note saved.' });
   };
 
   return (
