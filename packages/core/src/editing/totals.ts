@@ -36,7 +36,7 @@ export function sittingTotals(work: Work<Stint>, sitting: Sitting, now: Instant)
 }
 
 /** A sitting's share of a range of days. */
-export interface SittingShare extends Span {
+interface SittingShare extends Span {
   id: Id;
   clientName: string;
   zone: Zone;

@@ -3,7 +3,7 @@ import { formatShortAmount } from './format';
 import { Exact, type DecimalText } from './money';
 
 /** How one kind of field reads a number. */
-export interface NumberKind {
+interface NumberKind {
   /** The symbols and words that people put around it. */
   dressing: RegExp;
   example: string;
@@ -12,7 +12,7 @@ export interface NumberKind {
   tooLarge: string;
 }
 
-export type TypedNumber = { value: DecimalText } | { problem: string };
+type TypedNumber = { value: DecimalText } | { problem: string };
 
 const LONGEST_INPUT = 40;
 
@@ -56,7 +56,7 @@ function plainText(typed: string): string {
 }
 
 /** Reads a number as people type it, or says why it cannot be read for certain. */
-export function readTypedNumber(typed: string, kind: NumberKind): TypedNumber {
+function readTypedNumber(typed: string, kind: NumberKind): TypedNumber {
   const text = plainText(typed);
   if (text.length > LONGEST_INPUT) return { problem: `That is too long. Enter ${kind.example}.` };
 

@@ -11,7 +11,7 @@ export interface Upcoming {
   at: Instant;
 }
 
-export interface Situation {
+interface Situation {
   /** This week's time for the present or latest client. Null before the first sitting. */
   holding: { clientName: string; seconds: number } | null;
   clock: { taskName: string; isOnBreak: boolean } | null;
@@ -21,7 +21,7 @@ export interface Situation {
 }
 
 /** Plain words, or the ones to stress. */
-export type SentencePart = string | { stressed: string; spoken?: string };
+type SentencePart = string | { stressed: string; spoken?: string };
 
 const NOTHING_RECORDED = 'Nothing recorded yet — start a clock.';
 

@@ -32,7 +32,7 @@ export interface Sitting extends Span {
   notes: Note[];
 }
 
-export const NOTE_LIMIT = 2000;
+const NOTE_LIMIT = 2000;
 export const noteTextField = textField(NOTE_LIMIT);
 
 export function lastSegment(sitting: Pick<Sitting, 'segments'>): Segment {

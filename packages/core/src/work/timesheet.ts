@@ -64,7 +64,7 @@ export interface Timesheet {
   days: TimesheetDay[];
 }
 
-export interface SourceNote extends Span {
+interface SourceNote extends Span {
   id: Id;
   sittingId: Id;
   taskId: Id;
@@ -72,7 +72,7 @@ export interface SourceNote extends Span {
   text: string;
 }
 
-export type SittingHead = Pick<Sitting, 'id' | 'zone' | 'byHand'>;
+type SittingHead = Pick<Sitting, 'id' | 'zone' | 'byHand'>;
 
 /** What the record holds for one client and range. Private notes are not part of it. */
 export interface TimesheetSource {

@@ -6,7 +6,7 @@ import type { Timesheet, TimesheetNote, TimesheetSitting } from '@wagelight/core
 
 export const OPEN = 'open';
 
-export interface HoursColumn {
+interface HoursColumn {
   figure: 'regular' | 'overtime' | 'worked' | 'billed';
   /** Over a column. */
   heading: string;

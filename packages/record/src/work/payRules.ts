@@ -2,7 +2,7 @@ import type { Client } from '@wagelight/core/work/client';
 import type { Tx } from '../sql/database';
 import { insertRows } from '../sql/insertRows';
 
-export type PayTerms = Pick<Client, 'id' | 'kind' | 'weekStartsOn' | 'payRules'>;
+type PayTerms = Pick<Client, 'id' | 'kind' | 'weekStartsOn' | 'payRules'>;
 
 /** Replaces the client's kind, first day of the week and whole history of pay rules. */
 export async function setPayTerms(

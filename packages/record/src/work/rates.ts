@@ -19,7 +19,7 @@ import type { Db, Tx } from '../sql/database';
 import { requireClient } from './readClients';
 import { readWorkTotals } from './readWork';
 
-export interface MonthChange {
+interface MonthChange {
   month: Month;
   before: Cents;
   after: Cents;
