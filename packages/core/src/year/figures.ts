@@ -10,7 +10,7 @@ import {
 } from '../paychecks/earnings';
 import { monthOf, monthRange, monthsThrough, type DayRange, type Month } from '../time/calendar';
 import type { Instant } from '../time/instant';
-import { priceWork, secondsOf } from '../work/pricing';
+import { grossOf, priceWork, secondsOf } from '../work/pricing';
 
 /** What the record holds for a year. It can be totaled at any moment without SQL. */
 export interface YearSource extends WorkAndPay {
@@ -43,9 +43,9 @@ export function yearRange(year: number): DayRange {
   return monthRange(`${year}-01`, `${year}-12`);
 }
 
-function sideOf(count: MonthCount, amount: Cents): Side {
-  if (count.worked > amount) return 'over';
-  return overByPay(count, amount) ?? (count.worked === amount ? 'reached' : 'under');
+function sideOf(gross: Cents, amount: Cents, count: () => MonthCount): Side {
+  if (gross > amount) return 'over';
+  return overByPay(count(), amount) ?? (gross === amount ? 'reached' : 'under');
 }
 
 /** Each month is rounded as the Month tab rounds it, and the totals are the sums of those rows. */
@@ -56,16 +56,17 @@ export function yearFigures(
   const workIn = groupBy(priceWork(work, now), ({ piece }) => monthOf(piece.day));
   const months = monthsThrough(`${year}-01`, `${year}-12`).map((month): YearMonth => {
     const priced = workIn.get(month) ?? [];
-    const count = countMonth(priced, paychecks, monthRange(month));
+    const gross = grossOf(priced).cents();
+    const count = (): MonthCount => countMonth(priced, paychecks, monthRange(month));
     const threshold = thresholdIn(history, month);
     const amount = threshold && centsOf(threshold);
     return {
       month,
       seconds: Math.round(secondsOf(priced) / 60) * 60,
-      gross: count.worked,
+      gross,
       threshold,
       amount,
-      side: amount === null ? null : sideOf(count, amount),
+      side: amount === null ? null : sideOf(gross, amount, count),
     };
   });
   return {
