@@ -15,6 +15,7 @@ const LEFT_ALONE = [
   'store/iCloudCopy.ts',
   'store/notificationStatus.ts',
   'store/questions.ts',
+  'ui/TapShield.tsx',
 ];
 
 test('every store is emptied by forgetOldRecord, or is listed as left alone', () => {
