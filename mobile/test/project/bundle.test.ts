@@ -48,7 +48,7 @@ test('it holds no package that is installed only for development', () => {
   expect([...bundled].filter(name => locked[name].dev || locked[name].devOptional)).toEqual([]);
 });
 
-test('docx is reached only through import(), so launch never loads it', () => {
+test('docx, axios and the readings are reached only through import(), and so not at launch', () => {
   const modules = new Map();
   for (const [, code, id, ids] of script.matchAll(/^__d\((.*?)\},(\d+),(\[[\w,]*\])\);$/gms)) {
     const required = code.matchAll(/_\$\$_\w+\(_dependencyMap\[(\d+)\]\)/g);
@@ -61,4 +61,6 @@ test('docx is reached only through import(), so launch never loads it', () => {
 
   expect(isReached('BEGIN IMMEDIATE')).toEqual([true]);
   expect(isReached('wordprocessingml.document.main+xml')).toEqual([false]);
+  expect(isReached('ERR_FR_TOO_MANY_REDIRECTS')).toEqual([false]);
+  expect(isReached('In the beginning God created')).toEqual([false]);
 });
