@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { CONTENT_STYLE } from '../../ui/Body';
+import { CardList } from '../../ui/CardList';
 import { Card, RowCard } from '../../ui/Card';
 import { LinkRow } from '../../ui/ListRow';
 import { Page } from '../../ui/Page';
@@ -13,10 +12,9 @@ export function LicensesScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Page title="Licenses" isList>
-      <FlatList
+      <CardList
         data={licenses}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={CONTENT_STYLE}
         renderItem={({ item: { name, license, text } }) => (
           <RowCard>
             <LinkRow

@@ -2,9 +2,10 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Id } from '@wagelight/core/id';
 import { PAGE_SIZE, type PageQuery } from '@wagelight/record/fasting/paging';
 import { useEffect, useId, useState, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import type { FlatList, ListRenderItem } from 'react-native';
 import { useRecord } from '../../data/recordContext';
-import { Body, CONTENT_STYLE } from '../../ui/Body';
+import { Body } from '../../ui/Body';
+import { CardList } from '../../ui/CardList';
 import { NotLoaded } from '../../ui/Loaded';
 
 /** How many screens' worth of rows stay drawn. */
@@ -12,10 +13,6 @@ const SCREENS_DRAWN = 7;
 
 const keyOf = ({ id }: { id: Id }): Id => id;
 const joinPages = <Item,>({ pages }: { pages: Item[][] }): Item[] => pages.flat();
-
-function Separator(): ReactElement {
-  return <View style={styles.separator} />;
-}
 
 interface PagedListProps<Item> {
   read: PageQuery<Item>;
@@ -58,24 +55,13 @@ export function PagedList<Item extends { id: Id }>({
     );
   if (data.length === 0) return <Body>{empty}</Body>;
   return (
-    <FlatList
+    <CardList
       {...list}
       data={data}
       keyExtractor={keyOf}
       onEndReached={() => setRowsSeen(data.length)}
       onEndReachedThreshold={3}
       windowSize={SCREENS_DRAWN}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      ItemSeparatorComponent={Separator}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // A gap belongs to no row, so a list scrolled to one loses its place and draws the wrong rows.
-  content: { ...CONTENT_STYLE, gap: 0 },
-  separator: { height: CONTENT_STYLE.gap },
-});

@@ -2,10 +2,10 @@ import { RULE_GROUPS } from '@wagelight/content/rules/groups';
 import type { RuleGroupId } from '@wagelight/core/measures/rule';
 import { readMeasures } from '@wagelight/record/measures/readMeasures';
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRecordQuery } from '../../data/useRecordQuery';
-import { CONTENT_STYLE } from '../../ui/Body';
+import { CardList } from '../../ui/CardList';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/layout';
 import { NotLoaded } from '../../ui/Loaded';
@@ -32,14 +32,14 @@ export function MeasuresScreen(): ReactElement {
 
   return (
     <TabPage eyebrow="One rule at a time" title="Measures" isList>
-      <FlatList
+      <CardList
         data={shown}
         keyExtractor={({ rule }) => rule.id}
         renderItem={({ item, index }) => (
           <RuleCard measure={item} opensGroup={item.rule.group !== shown[index - 1]?.rule.group} />
         )}
         ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
+          <Column gap="md">
             <Row wrap gap="xs" role="radiogroup" aria-label="Rules to show">
               {[{ id: null, label: 'All' }, ...RULE_GROUPS].map(({ id, label }) => (
                 <Chip
@@ -60,16 +60,7 @@ export function MeasuresScreen(): ReactElement {
         maxToRenderPerBatch={4}
         windowSize={KEEP_ALL}
         renderScrollComponent={keyboardAwareScroller}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
       />
     </TabPage>
   );
 }
-
-const styles = StyleSheet.create({
-  // Each card holds the space below it, since the list loses its place in a gap.
-  content: { ...CONTENT_STYLE, gap: 0 },
-  header: { paddingBottom: CONTENT_STYLE.gap },
-});

@@ -27,7 +27,7 @@ export const RuleCard = memo(function RuleCard({
   const isOn = measure.onSince !== null;
   const group = opensGroup ? RULE_GROUPS.find(({ id }) => id === rule.group) : undefined;
   return (
-    <Column gap="md" style={styles.cell}>
+    <Column gap="md">
       {group && (
         <Column style={styles.group}>
           <Text weight="bold" role="heading">
@@ -53,6 +53,5 @@ export const RuleCard = memo(function RuleCard({
 });
 
 const styles = StyleSheet.create({
-  cell: { paddingBottom: SPACE.md },
   group: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs },
 });

@@ -5,11 +5,10 @@ import { readPaycheckList, type PaycheckList } from '@wagelight/record/paychecks
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useToday } from '../../store/liveClock';
-import { CONTENT_STYLE } from '../../ui/Body';
+import { CardList } from '../../ui/CardList';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
 import { Column } from '../../ui/layout';
@@ -37,7 +36,7 @@ function Months({ list, onEarlier }: { list: PaycheckList; onEarlier: () => void
   const compare = useMemo(() => againstClock(clock, now), [clock, now]);
   const names = new Map(clock.work.clients.map(({ id, name }) => [id, name]));
   return (
-    <FlatList
+    <CardList
       data={list.months}
       keyExtractor={({ month }) => month}
       initialNumToRender={2}
@@ -71,7 +70,6 @@ function Months({ list, onEarlier }: { list: PaycheckList; onEarlier: () => void
           <Button label="Show earlier paychecks" fill="outline" onPress={onEarlier} />
         ) : null
       }
-      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }

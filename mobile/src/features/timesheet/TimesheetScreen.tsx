@@ -3,14 +3,14 @@ import { needsZones } from '@wagelight/documents/timesheet/wording';
 import { readChosenTimesheet } from '@wagelight/record/work/readChosenTimesheet';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useZone } from '../../store/liveClock';
-import { CONTENT_STYLE } from '../../ui/Body';
+import { CardList } from '../../ui/CardList';
 import { Column } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Placeholder } from '../../ui/Placeholder';
 import { TabPage } from '../../ui/TabPage';
+import { CopyTrouble } from '../backup/CopyTrouble';
 import { NoClients } from '../clients/NoClients';
 import { OvertimeOffer } from '../payRules/OvertimeOffer';
 import { AddNameCard } from '../settings/AddNameCard';
@@ -35,7 +35,7 @@ function Days({ source, header }: { source: TimesheetSource; header: ReactElemen
   const sheet = useTimesheet(source);
   const withZones = needsZones(sheet, useZone());
   return (
-    <FlatList
+    <CardList
       data={sheet.days}
       keyExtractor={({ day }) => day}
       renderItem={({ item }) => <DayCard day={item} withZones={withZones} />}
@@ -49,7 +49,6 @@ function Days({ source, header }: { source: TimesheetSource; header: ReactElemen
         ) : null
       }
       ListEmptyComponent={EMPTY}
-      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }
@@ -77,6 +76,7 @@ export function TimesheetScreen(): ReactElement {
                 <Column gap="md">
                   <TimesheetPickers source={source} />
                   <OvertimeOffer work={source.work} />
+                  <CopyTrouble />
                   <RecentUndo editsOnly />
                 </Column>
               }

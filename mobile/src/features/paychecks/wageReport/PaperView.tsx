@@ -5,9 +5,8 @@ import {
   type PaperTable,
 } from '@wagelight/documents/paper/paper';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { CONTENT_STYLE } from '../../../ui/Body';
+import { CardList } from '../../../ui/CardList';
 import { Card } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -63,7 +62,7 @@ export function PaperView({
   children: ReactNode;
 }): ReactElement {
   return (
-    <FlatList
+    <CardList
       data={tableGroups(paper)}
       keyExtractor={(_, index) => String(index)}
       initialNumToRender={2}
@@ -80,7 +79,6 @@ export function PaperView({
           {paper.remarks.join(' ')}
         </Text>
       }
-      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }

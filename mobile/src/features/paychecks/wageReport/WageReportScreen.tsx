@@ -7,7 +7,6 @@ import { wageReportPaper } from '@wagelight/documents/wageReport/paper';
 import { readReport } from '@wagelight/record/paychecks/readReports';
 import { readWageSource } from '@wagelight/record/paychecks/readWageSource';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import UserPen from 'lucide-react-native/icons/user-pen';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useRecord } from '../../../data/recordContext';
 import { useRecordQuery } from '../../../data/useRecordQuery';
@@ -18,32 +17,21 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useServices } from '../../../services/context';
 import type { ShareSheet } from '../../../services/exports';
 import { Button } from '../../../ui/Button';
-import { RowCard } from '../../../ui/Card';
-import { LinkRow } from '../../../ui/ListRow';
 import { Loaded } from '../../../ui/Loaded';
 import { Page } from '../../../ui/Page';
+import { AddNameCard } from '../../settings/AddNameCard';
+import { useEachMinute } from '../useEachMinute';
 import { PaperView } from './PaperView';
 import { ScopePickers } from './ScopePickers';
 import { SendButtons } from './SendButtons';
-import { useEachMinute } from '../useEachMinute';
 
 function Preview({ source, children }: { source: WageSource; children: ReactNode }): ReactElement {
-  const navigation = useAppNavigation();
   const at = useEachMinute();
   const paper = useMemo(() => wageReportPaper(buildWageReport(source, at.now), at), [source, at]);
   return (
     <PaperView paper={paper}>
       {children}
-      {source.workerName === '' && (
-        <RowCard>
-          <LinkRow
-            icon={UserPen}
-            title="Add your name"
-            hint="It goes at the top of the report"
-            onPress={() => navigation.navigate('WorkerName', { name: '' })}
-          />
-        </RowCard>
-      )}
+      {source.workerName === '' && <AddNameCard document="report" />}
     </PaperView>
   );
 }
