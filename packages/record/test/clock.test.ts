@@ -202,6 +202,13 @@ describe('a phone whose clock is set back', () => {
     expect(await t.month('2027-01')).toEqual({ hours: 1, cents: 2000 });
   });
 
+  test('refuses real times in a mistyped year', async () => {
+    const t = await running('2027-01-12 10:00');
+    t.setTime('2027-01-12 09:30');
+    const times = { start: local('2026-01-12 08:30'), end: local('2026-01-12 09:30') };
+    await expect(t.run(stopClock, times)).rejects.toThrow('within a week');
+  });
+
   test('cannot start inside a recorded sitting, and is told which', async () => {
     const t = await running('2027-01-12 09:00');
     t.setTime('2027-01-12 11:00');

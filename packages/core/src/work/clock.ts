@@ -19,6 +19,7 @@ export interface ChosenTimes {
 
 /** How far past its last stamp a sitting may be said to end while the phone's clock is wrong. */
 const BLIND_END_LIMIT = 48 * HOUR;
+const BLIND_START_LIMIT = 7 * 24 * HOUR;
 
 function lastStamp(sitting: Sitting): Instant {
   const segment = lastSegment(sitting);
@@ -103,6 +104,9 @@ export function stopAt(
   const sitting = shifted(running, start - running.start);
   if (end <= start) throw new Refusal('Choose an end that is after the start.', 'end');
   if (isClockSetBack(running, now)) {
+    // Either the phone was right then or it is right now, so anything far from both is a slip.
+    if ([running.start, now].every(shown => Math.abs(start - shown) > BLIND_START_LIMIT))
+      throw new Refusal('Choose a start within a week of what your phone showed.', 'start');
     if (end > lastStamp(sitting) + BLIND_END_LIMIT)
       throw new Refusal('Choose an end within two days of the start.', 'end');
   } else if (end > now) {
