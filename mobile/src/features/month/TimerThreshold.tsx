@@ -23,6 +23,7 @@ import { LinkRow } from '../../ui/ListRow';
 import { NotLoaded } from '../../ui/Loaded';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
+import { NotificationTrouble } from '../settings/NotificationTrouble';
 import { MissingFigure } from './MissingFigure';
 import { StandingLine } from './StandingLine';
 import { ThresholdBar } from './ThresholdBar';
@@ -128,6 +129,7 @@ export function TimerThreshold({ client }: { client: Client }): ReactNode {
   return (
     <>
       <ThresholdCard watch={query.data.watch} client={client} onEdit={edit} />
+      {query.data.watch.threshold.alertAt80 && <NotificationTrouble isAlertOn />}
       <MissingFigure threshold={query.data.watch.threshold} year={yearOf(month)} />
     </>
   );

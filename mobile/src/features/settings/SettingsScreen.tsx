@@ -3,6 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useRecordQuery } from '../../data/useRecordQuery';
+import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { RowCard } from '../../ui/Card';
 import { LinkRow } from '../../ui/ListRow';
@@ -13,11 +14,17 @@ import { CoachSettings } from '../fast/CoachSettings';
 import { AlertSettings } from './AlertSettings';
 import { DisplaySettings } from './DisplaySettings';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({
+  route,
+}: {
+  route: Partial<ScreenProps<'Settings'>['route']>;
+}): ReactElement {
+  const forCoach = route.params?.forCoach;
   const navigation = useAppNavigation();
   const { data: name = '' } = useRecordQuery(readWorkerName);
   return (
     <Page title="Settings">
+      {forCoach && <CoachSettings />}
       <RowCard>
         <LinkRow
           icon={User}
@@ -35,7 +42,7 @@ export function SettingsScreen(): ReactElement {
       <CopySettings />
       <DisplaySettings />
       <AlertSettings />
-      <CoachSettings />
+      {!forCoach && <CoachSettings />}
       <PrivacySettings />
     </Page>
   );

@@ -1,4 +1,5 @@
 export type SettingsRoutes = {
-  Settings: undefined;
+  /** `forCoach` puts the coach's section first. */
+  Settings: { forCoach: true } | undefined;
   WorkerName: { name: string };
 };

@@ -30,7 +30,8 @@ export function FastControls({
   const start = async (): Promise<void> => {
     if (!isCautionSeen || needsCaution(goalHours)) {
       if (!(await confirmCaution(`Start ${goalHours}-hour fast`))) return;
-      await setCautionSeen(true);
+      // If this cannot be kept, the caution is simply shown again next time.
+      await setCautionSeen(true).catch(() => undefined);
     }
     await run(startFast, goalHours);
     chooseGoal(null);

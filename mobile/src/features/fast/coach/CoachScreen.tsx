@@ -32,7 +32,7 @@ export function CoachScreen(): ReactElement {
             action={{
               label: 'Open Settings',
               tone: 'info',
-              onPress: () => navigation.navigate('Settings'),
+              onPress: () => navigation.navigate('Settings', { forCoach: true }),
             }}
           />
         )}

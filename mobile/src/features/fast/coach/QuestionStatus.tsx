@@ -78,7 +78,7 @@ export function QuestionStatus({
     },
     remedy === 'settings' && {
       label: 'Open Settings',
-      onPress: () => navigation.navigate('Settings'),
+      onPress: () => navigation.navigate('Settings', { forCoach: true }),
     },
     remedy !== 'retry' && {
       label: 'Edit question',
