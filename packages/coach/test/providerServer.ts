@@ -5,7 +5,7 @@ import { httpCoach } from '../src/http/httpCoach';
 
 export const KEY = 'not-a-real-key-0123';
 
-export const MESSAGES = [
+const MESSAGES = [
   { role: 'system', text: 'Be kind.' },
   { role: 'user', text: 'Is tea fine?' },
   { role: 'assistant', text: 'Yes.' },

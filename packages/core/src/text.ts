@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from './refusal';
 
-export const NAME_LIMIT = 60;
+const NAME_LIMIT = 60;
 
 // The phone's SQLite driver cuts text at a NUL, and half an emoji cannot be stored as UTF-8.
 // eslint-disable-next-line no-control-regex
