@@ -17,13 +17,13 @@ import { change, moveClock, setLocked } from '../stand-ins/phone/system';
 import { freshInstall, newPhone, phoneState } from '../stand-ins/phone/state';
 import { standIns } from '../stand-ins/services';
 import { textSize } from './access/textSize';
-import { voiceOver } from './access/voiceOver';
+import { spoken } from './access/voiceOver';
 
 const controls = {
   services: standIns,
   state: phoneState,
   textSize,
-  voiceOver,
+  spoken,
   launched,
   settled,
   now,

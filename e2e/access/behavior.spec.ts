@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { client, iso, sitting } from '../records';
 import { button, elapsed, field, fill, openTab, tap } from '../steps';
 import { expect, test } from '../support/test';
-import { expectLaidOut, SMALLEST_PHONE } from './laidOut';
+import { expectLaidOut, raiseKeyboard, SMALLEST_PHONE } from './laidOut';
 
 const oneClient = { scenario: { clients: [client()] } };
 
@@ -103,6 +103,22 @@ test('VoiceOver is told of steps, errors and dialogs, and the keyboard stays on 
   await tap(page, 'Close');
   await expect.poll(lastSpoken).toMatch(/^Discard your changes\?\s+What you entered/);
   await expectFocusKeptIn(page.getByRole('alertdialog'));
+});
+
+test('a refused form shows why above the keyboard, at 200%', async ({ page, openApp }) => {
+  await page.setViewportSize(SMALLEST_PHONE);
+  const phone = await openApp({ textScale: 2 });
+  await tap(page, 'Start a clock');
+  await raiseKeyboard(page);
+  await fill(page, { 'Hourly rate': '20' });
+  await tap(page, /^Save/);
+  await expect(field(page, 'Client name')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('alert')).toBeInViewport();
+
+  await phone.set({ failing: ['databaseWrites'] });
+  await fill(page, { 'Client name': 'Harbor Legal' });
+  await tap(page, /^Save/);
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 0.5 });
 });
 
 test('nothing moves with Reduce Motion on, and a change to it is followed', async ({

@@ -3,7 +3,10 @@ import { expect } from '../support/test';
 import { reachFaults, textFaults } from './layoutFaults';
 
 export const SMALLEST_PHONE = { width: 320, height: 568 };
-const KEYBOARD_HEIGHT = 260;
+
+/** Takes a keyboard's room from the app. The window keeps its size, as on iOS. */
+export const raiseKeyboard = (page: Page) =>
+  page.addStyleTag({ content: '#root { height: calc(100% - 260px) }' });
 
 export async function expectLaidOut(view: Locator, name: string) {
   const faults = async () => [
@@ -18,9 +21,7 @@ export async function expectUsableWithKeyboard(page: Page, view: Locator, name: 
   const lastField = fields.and(page.locator(':not([aria-hidden=true] *)')).last();
   if ((await lastField.count()) === 0) return;
   await lastField.focus();
-  const keyboard = await page.addStyleTag({
-    content: `#root { height: calc(100% - ${KEYBOARD_HEIGHT}px) }`,
-  });
+  const keyboard = await raiseKeyboard(page);
   await expect.soft(lastField, `${name}: the field being typed in`).toBeInViewport({ ratio: 0.4 });
   await expectLaidOut(view, `${name} with the keyboard up`);
   await keyboard.evaluate(style => style.remove());

@@ -63,7 +63,7 @@ export class PhoneReadings {
 
   /** What the app has had VoiceOver say since it was last launched. */
   spoken() {
-    return this.whenQuiet(() => window.phone.voiceOver.spoken);
+    return this.whenQuiet(() => window.phone.spoken);
   }
 
   /** The SQL that the app has run since it was last launched. */

@@ -54,7 +54,13 @@ export function Button({
       onPress={onPress}
       disabled={disabled}
       outerStyle={[styles.outer, grow && styles.grow]}
-      style={[styles.button, ground, large && styles.large, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        ground,
+        grow && styles.snug,
+        large && styles.large,
+        disabled && styles.disabled,
+      ]}
       {...footerScale.control}
     >
       {icon && <Icon icon={icon} color={color} />}
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
+  snug: { paddingHorizontal: SPACE.sm },
   bare: { minHeight: TARGET, paddingHorizontal: SPACE.sm },
   large: { minHeight: 60, borderRadius: RADIUS.pill },
   disabled: { opacity: 0.4 },

@@ -3,11 +3,13 @@ import { RADIUS, SPACE } from '@wagelight/theme/metrics';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useContext, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
+import { ScrollingContext } from './Scroller';
 import { Text } from './Text';
 import { useIsTextLarge } from './textScale';
 import { useColors } from './theme';
@@ -20,7 +22,7 @@ interface NoticeProps {
   actions?: Pick<ButtonProps, 'label' | 'onPress' | 'spoken'>[];
 }
 
-/** A tinted message that stays in the page. */
+/** A tinted message that stays in the page. An error is spoken, and scrolled into view. */
 export function Notice({
   message,
   title,
@@ -29,11 +31,15 @@ export function Notice({
   actions = [],
 }: NoticeProps): ReactElement {
   const isTextLarge = useIsTextLarge();
-  const isAlarming = tone === 'danger' || tone === 'warning';
+  const scrolling = useContext(ScrollingContext);
+  const notice = useRef<View>(null);
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+  const isAlarming = isError || tone === 'warning';
   return (
-    <Row
-      gap="md"
-      role={tone === 'danger' ? 'alert' : undefined}
+    <View
+      ref={notice}
+      {...(isError && { role: 'alert', onLayout: () => scrolling?.reveal(notice.current) })}
       style={[
         styles.notice,
         isTextLarge && styles.stacked,
@@ -61,12 +67,18 @@ export function Notice({
           </Row>
         )}
       </Column>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start', padding: SPACE.md, borderRadius: RADIUS.control },
+  notice: {
+    flexDirection: 'row',
+    gap: SPACE.md,
+    alignItems: 'flex-start',
+    padding: SPACE.md,
+    borderRadius: RADIUS.control,
+  },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: SPACE.xs },
   actions: { marginLeft: -SPACE.sm, marginBottom: -SPACE.sm, rowGap: 0 },
 });

@@ -1,11 +1,16 @@
 import { SPACE } from '@wagelight/theme/metrics';
-import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-/** A field passes itself while it is being typed in, and null afterwards. */
-export const KeepInViewContext = createContext<(field: View | null) => void>(() => {});
+interface Scrolling {
+  /** Scrolls just far enough to show the part, or to fill the view with one that is taller. */
+  reveal: (part: View | null) => void;
+  /** Reveals it now and whenever the keyboard takes room, until it is given null. */
+  follow: (part: View | null) => void;
+}
 
-/** Scrolls, and keeps the field being typed in on view when the keyboard takes its room. */
+export const ScrollingContext = createContext<Scrolling | null>(null);
+
 export function Scroller({
   children,
   contentStyle,
@@ -15,19 +20,25 @@ export function Scroller({
 }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const field = useRef<View>(null);
+  const followed = useRef<View>(null);
   const view = useRef({ top: 0, height: 0 });
 
-  const keepInView = useCallback((typedIn: View | null) => {
-    field.current = typedIn;
-    if (!content.current) return;
-    typedIn?.measureLayout(content.current, (_left, top, _width, height) => {
-      const shown = view.current;
-      const toShowEnd = top + height + SPACE.xs - shown.height;
-      // A field that fills the view is left where it is, as iOS follows its caret.
-      const y = Math.min(Math.max(shown.top, Math.min(top, toShowEnd)), Math.max(top, toShowEnd));
-      if (shown.height > 0 && y !== shown.top) scroller.current?.scrollTo({ y, animated: false });
-    });
+  const scrolling = useMemo((): Scrolling => {
+    const reveal = (part: View | null): void => {
+      if (!content.current || view.current.height === 0) return;
+      part?.measureLayout(content.current, (_left, top, _width, height) => {
+        const ends = [top, top + height + SPACE.xs - view.current.height];
+        const y = Math.min(Math.max(view.current.top, Math.min(...ends)), Math.max(...ends));
+        if (y !== view.current.top) scroller.current?.scrollTo({ y, animated: false });
+      });
+    };
+    return {
+      reveal,
+      follow(part) {
+        followed.current = part;
+        reveal(part);
+      },
+    };
   }, []);
 
   return (
@@ -43,11 +54,11 @@ export function Scroller({
       }}
       onLayout={({ nativeEvent }) => {
         view.current.height = nativeEvent.layout.height;
-        keepInView(field.current);
+        scrolling.reveal(followed.current);
       }}
     >
       <View ref={content} style={contentStyle}>
-        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
+        <ScrollingContext value={scrolling}>{children}</ScrollingContext>
       </View>
     </ScrollView>
   );

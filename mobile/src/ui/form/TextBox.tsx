@@ -8,7 +8,7 @@ import {
   type TextInput as NativeTextInput,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { KeepInViewContext } from '../Scroller';
+import { ScrollingContext } from '../Scroller';
 import { useScheme } from '../theme';
 import { Field, type FieldWords } from './Field';
 
@@ -25,19 +25,19 @@ export function TextBox({
   onBlur,
   ...input
 }: TextBoxProps): ReactElement {
-  const keepInView = useContext(KeepInViewContext);
+  const scrolling = useContext(ScrollingContext);
   const field = useRef<View>(null);
   const isFocused = useRef(false);
   const setFocused = (focused: boolean): void => {
     isFocused.current = focused;
-    keepInView(focused ? field.current : null);
+    scrolling?.follow(focused ? field.current : null);
   };
   const { fontScale } = useWindowDimensions();
   const lineHeight =
     TYPE.heading.leading * Math.min(Math.max(fontScale, 1), TYPE.heading.mostScale);
   return (
     // It grows with an error or another line of text.
-    <View ref={field} onLayout={() => isFocused.current && keepInView(field.current)}>
+    <View ref={field} onLayout={() => isFocused.current && scrolling?.reveal(field.current)}>
       <Field label={label} hint={hint} error={error} isSelfLabelled>
         <TextInput
           ref={inputRef}
@@ -54,6 +54,8 @@ export function TextBox({
           }}
           error={error !== undefined}
           multiline={multiline}
+          // It grows with its text, and leaves following the caret to the page.
+          scrollEnabled={!scrolling}
           keyboardAppearance={useScheme()}
           maxFontSizeMultiplier={TYPE.heading.mostScale}
           outlineStyle={styles.outline}
