@@ -27,7 +27,7 @@ import { NotificationTrouble } from '../settings/NotificationTrouble';
 import { MissingFigure } from './MissingFigure';
 import { StandingLine } from './StandingLine';
 import { ThresholdBar } from './ThresholdBar';
-import { TimerWarnings } from './TimerWarnings';
+import { ComingPaychecks, TimerWarnings } from './TimerWarnings';
 import { useTimeLeft } from './useTimeLeft';
 
 interface Watched {
@@ -131,6 +131,7 @@ export function TimerThreshold({ client }: { client: Client }): ReactNode {
       <ThresholdCard watch={query.data.watch} client={client} onEdit={edit} />
       {query.data.watch.threshold.alertAt80 && <NotificationTrouble isAlertOn />}
       <MissingFigure threshold={query.data.watch.threshold} year={yearOf(month)} />
+      <ComingPaychecks />
     </>
   );
 }
