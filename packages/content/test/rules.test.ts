@@ -28,7 +28,7 @@ test('rules come in the order of their groups, and every source is cited', () =>
 
 test('every rule that a preset or another rule names exists', () => {
   const named = [
-    ...Object.values(PRESETS).flatMap(({ rules }) => rules.map(({ ruleId }) => ruleId)),
+    ...Object.values(PRESETS).flatMap(({ ruleIds }) => ruleIds),
     ...RULES.flatMap(({ action }) => action?.seenWith ?? []),
   ];
   expect(named.filter(id => !findRule(id))).toEqual([]);

@@ -148,4 +148,4 @@ test('any run of starts, switches, breaks, edits and undos agrees with a model',
   );
   await fc.assert(property, { numRuns: 40 });
   expect([...accepted].sort()).toEqual([...KINDS].sort());
-}, 60_000);
+});

@@ -49,4 +49,4 @@ test('every bar is the Month tab’s figure, with overtime, increments and raise
     expect(gross).toBeGreaterThan(0);
     expect([gross, seconds / 60]).toEqual([onTab.gross, Math.round(onTab.seconds / 60)]);
   }
-}, 30_000);
+});
