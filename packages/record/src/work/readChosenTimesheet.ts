@@ -4,7 +4,7 @@ import type { TimesheetSource } from '@wagelight/core/work/timesheet';
 import type { Db } from '../sql/database';
 import { readClients } from './readClients';
 import { readCurrentClient } from './readClock';
-import { readTimesheetSource } from './readTimesheet';
+import { readTimesheetOf } from './readTimesheet';
 
 /** For the chosen client, or else the latest. Null when there is none. */
 export async function readChosenTimesheet(
@@ -13,7 +13,5 @@ export async function readChosenTimesheet(
   period: Period,
 ): Promise<TimesheetSource | null> {
   const client = (await readCurrentClient(db, clientId)) ?? (await readClients(db))[0];
-  return client
-    ? readTimesheetSource(db, client.id, periodRange(period, client.weekStartsOn))
-    : null;
+  return client ? readTimesheetOf(db, client, periodRange(period, client.weekStartsOn)) : null;
 }

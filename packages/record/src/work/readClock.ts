@@ -7,7 +7,7 @@ import type { Sitting } from '@wagelight/core/work/sitting';
 import type { Stint } from '@wagelight/core/work/slices';
 import type { Db } from '../sql/database';
 import { prepared, type Slots } from '../sql/prepared';
-import { readClients } from './readClients';
+import { readClient, readClients } from './readClients';
 import { readRunningSitting } from './readSitting';
 import { readWorkTotals } from './readWork';
 import { readTasks } from './tasks';
@@ -50,15 +50,12 @@ const selectLatestTask = prepared((db, slot: Slots<{ clientId: Id }>) =>
 
 /** The chosen client if it still exists, else the one worked for last, else the first. */
 export async function readCurrentClient(db: Db, chosenId: Id | null): Promise<Client | null> {
-  const clients = await readClients(db);
-  const active = clients.filter(client => !client.archived);
-  const [latest] = await selectLatestClient(db, {});
-  return (
-    clients.find(({ id }) => id === chosenId) ??
-    active.find(({ id }) => id === latest?.clientId) ??
-    active[0] ??
-    null
-  );
+  const chosen = chosenId === null ? null : await readClient(db, chosenId);
+  if (chosen) return chosen;
+  const [sitting] = await selectLatestClient(db, {});
+  const latest = sitting && (await readClient(db, sitting.clientId));
+  if (latest && !latest.archived) return latest;
+  return (await readClients(db)).find(client => !client.archived) ?? null;
 }
 
 /** The chosen client's clock, or else the running or latest one. Null when there is no client. */

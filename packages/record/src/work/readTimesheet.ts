@@ -1,6 +1,7 @@
 import type { Id } from '@wagelight/core/id';
 import type { DayRange } from '@wagelight/core/time/calendar';
 import { usableZone } from '@wagelight/core/time/zone';
+import type { Client } from '@wagelight/core/work/client';
 import type { TimesheetSource } from '@wagelight/core/work/timesheet';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../sql/database';
@@ -44,9 +45,16 @@ export async function readTimesheetSource(
   clientId: Id,
   range: DayRange,
 ): Promise<TimesheetSource> {
-  const client = await requireClient(db, clientId);
+  return readTimesheetOf(db, await requireClient(db, clientId), range);
+}
+
+export async function readTimesheetOf(
+  db: Db,
+  client: Client,
+  range: DayRange,
+): Promise<TimesheetSource> {
   const work = await readWork(db, range, client);
-  const notes = await selectNotes(db, { ...range, clientId });
+  const notes = await selectNotes(db, { ...range, clientId: client.id });
 
   const { running } = work;
   const places = [
