@@ -1,5 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { SECOND } from '@wagelight/core/time/instant';
 import { useRef, useState } from 'react';
 import { describeFailure, showFailure } from '../store/toasts';
+import { holdHiddenTabs } from './hiddenTabs';
+
+const PAUSE_IN_TYPING = SECOND;
 
 interface Autosave<Value> {
   /** Resolves to whether the latest value is stored. Never rejects. */
@@ -12,8 +17,10 @@ interface Autosave<Value> {
 export function useAutosave<Value>(write: (value: Value) => Promise<unknown>): Autosave<Value> {
   const [problem, setProblem] = useState<string>();
   const latest = useRef({ turn: 0, saved: Promise.resolve(true) });
+  const queries = useQueryClient();
 
   const save = (value: Value): Promise<boolean> => {
+    setTimeout(holdHiddenTabs(queries), PAUSE_IN_TYPING);
     const turn = latest.current.turn + 1;
     const saved = latest.current.saved.then(async wasSaved => {
       if (latest.current.turn !== turn) return wasSaved;

@@ -2,6 +2,9 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { memoize } from '@wagelight/core/collections';
 import { newId } from '@wagelight/core/id';
 import type { Query } from '@wagelight/record/sql/database';
+import { use } from 'react';
+import { IsOnViewContext } from '../store/useLive';
+import { mayHiddenTabsRead } from './hiddenTabs';
 import { useRecord } from './recordContext';
 
 // Function names do not survive a release build, so each query is given a key.
@@ -16,9 +19,11 @@ export function useRecordQuery<Args extends unknown[], Result>(
   ...args: Args
 ): UseQueryResult<Result> {
   const record = useRecord();
+  const isOnView = use(IsOnViewContext);
   return useQuery({
     queryKey: [keyOf(query), ...args],
     queryFn: () => record.read(query, ...args),
+    enabled: () => isOnView || mayHiddenTabsRead(),
     placeholderData: keepPreviousData,
   });
 }

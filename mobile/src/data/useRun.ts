@@ -7,6 +7,7 @@ import { useServices } from '../services/context';
 import type { Device } from '../services/device';
 import { resetLiveClock } from '../store/liveClock';
 import { getHourStyle } from '../store/preferences';
+import { holdHiddenTabs } from './hiddenTabs';
 import { useRecord } from './recordContext';
 
 export type Run = <Input, Output>(
@@ -28,7 +29,7 @@ function explain(error: unknown): never {
   );
 }
 
-/** Runs a command, and resolves once the screens have read its result. It rejects with a `Refusal`. */
+/** Runs a command, and resolves once what is on view has read its result. It rejects with a `Refusal`. */
 export function useRun(): Run {
   const record = useRecord();
   const queries = useQueryClient();
@@ -38,7 +39,8 @@ export function useRun(): Run {
       const output = await record.run(command, input, thisOccasion(device)).catch(explain);
       // A first read still under way would otherwise be kept, though it began before the change.
       await queries.cancelQueries();
-      await queries.invalidateQueries();
+      const release = holdHiddenTabs(queries);
+      await queries.invalidateQueries().finally(release);
       return output;
     },
     [record, queries, device],

@@ -1,5 +1,5 @@
 import { readSchedule } from '@wagelight/record/schedule/readSchedule';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useRecord } from '../data/recordContext';
 import { useServices } from '../services/context';
 import { useFlag } from '../store/flags';
@@ -16,15 +16,23 @@ export function NotificationSync(): null {
   const hourStyle = useHourStyle();
   const knownPermission = useNotificationStatus(status => status.permission);
 
+  // Most changes, such as each letter of a note, leave the schedule as the system already has it.
+  const handedOver = useRef<string>(null);
+  useEffect(() => device.onPresenceChange(() => (handedOver.current = null)), [device]);
+
   useFollowRecord(
     useCallback(async () => {
+      const before = handedOver.current;
+      handedOver.current = null;
       try {
         const permission = await notifications.permission();
         if (permission !== knownPermission) useNotificationStatus.setState({ permission });
         if (permission !== 'allowed') return;
-        await notifications.replacePending(
-          await record.read(readSchedule, { ...resetLiveClock(device), hourStyle, withDetails }),
-        );
+        const at = resetLiveClock(device);
+        const planned = await record.read(readSchedule, { ...at, hourStyle, withDetails });
+        const schedule = JSON.stringify([at.zone, planned]);
+        if (schedule !== before) await notifications.replacePending(planned);
+        handedOver.current = schedule;
         useNotificationStatus.setState({ hasFailed: false });
       } catch {
         useNotificationStatus.setState({ hasFailed: true });
