@@ -125,7 +125,7 @@ test('an overlap is refused by name, and touching to the minute saves', async ({
   );
   await fill(page, { 'Start time': '11:00' });
   await save(page);
-  await expect(button(page, 'Harbor Legal, 11:00 AM – 12:00 PM, 1 hour, edit')).toBeVisible();
+  await expect(button(page, 'Harbor Legal, 1 hour, 11:00 AM – 12:00 PM, edit')).toBeVisible();
 });
 
 test('clock changes and travel: skipped, doubled and winter times', async ({ page, openApp }) => {
@@ -174,7 +174,7 @@ test('every kind of edit is made, and then undone in turn', async ({ page, openA
       ['sittings', 'segments', 'notes', 'tasks'].map(table => phone.rows(`SELECT * FROM ${table}`)),
     );
   const before = await dump();
-  await tap(page, /^Harbor Legal, 9:00 AM/);
+  await tap(page, /^Harbor Legal, .*, 9:00 AM/);
 
   await tap(page, /^Drafting, /);
   await expectAccessible(page);

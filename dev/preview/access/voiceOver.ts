@@ -7,6 +7,7 @@ export const spoken: string[] = [];
 export function listenAsVoiceOver(): void {
   Object.assign(AccessibilityInfo, {
     isScreenReaderEnabled: () => Promise.resolve(false),
+    announceForAccessibility: (words: string) => spoken.push(words),
     announceForAccessibilityWithOptions: (words: string) => spoken.push(words),
     sendAccessibilityEvent: (view: HTMLElement) => spoken.push(view.innerText),
   });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../services/context';
 import { useToast } from '../store/toasts';
+import { announce } from '../ui/announce';
 
 /** Speaks and taps out each toast once, whichever screen draws it. */
 export function ToastAnnouncer(): null {
@@ -10,7 +10,7 @@ export function ToastAnnouncer(): null {
   useEffect(() => {
     if (!toast) return;
     haptics.play(toast.tone === 'danger' ? 'error' : toast.tone);
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announce(toast.message);
   }, [haptics, toast]);
   return null;
 }

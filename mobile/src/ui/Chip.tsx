@@ -3,6 +3,8 @@ import { SPACE, TARGET } from '@wagelight/theme/metrics';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Icon } from './Icon';
+import { Row } from './layout';
+import type { SegmentsProps } from './Segments';
 import { SpringTappable, type PressHandler } from './Tappable';
 import { Text } from './Text';
 import { themedStyles, useColors } from './theme';
@@ -35,6 +37,31 @@ export function Chip({ label, onPress, chosen, icon, tone = 'primary' }: ChipPro
         {label}
       </Text>
     </SpringTappable>
+  );
+}
+
+export type ChipsProps<Value> = SegmentsProps<Value> & Pick<ChipProps, 'tone'>;
+
+/** One of several options, where there may be too many or too long for `Segments`. */
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  tone,
+}: ChipsProps<Value>): ReactElement {
+  return (
+    <Row wrap gap="xs" role="radiogroup" aria-label={label}>
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          tone={tone}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
   );
 }
 

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon, IconTile } from './Icon';
 import { Column, Row } from './layout';
+import { spellOutDurations } from './speech';
 import { Tappable, type PressHandler } from './Tappable';
 import { Text } from './Text';
 import { useIsTextLarge } from './textScale';
@@ -22,6 +23,8 @@ interface RowContent {
   /** Quiet words at the right. */
   aside?: string;
   icon?: LucideIcon;
+  /** A small mark in place of the icon. */
+  swatch?: ReactNode;
   tone?: Tone;
   /** Cuts a long title short. */
   titleLines?: number;
@@ -30,14 +33,26 @@ interface RowContent {
 }
 
 function spoken({ title, value, aside, hint, spokenAction }: RowContent): string {
-  return [title, value, aside, hint, spokenAction].filter(Boolean).join(', ');
+  return [title, value && spellOutDurations(value), aside, hint, spokenAction]
+    .filter(Boolean)
+    .join(', ');
 }
 
-function Content({ title, hint, value, aside, icon, tone, titleLines }: RowContent): ReactElement {
+function Content({
+  title,
+  hint,
+  value,
+  aside,
+  icon,
+  swatch,
+  tone,
+  titleLines,
+}: RowContent): ReactElement {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   return (
     <>
+      {swatch}
       {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <Row wrap style={styles.body}>
         <Column style={[styles.words, isTextLarge && styles.ownLine]}>

@@ -13,7 +13,7 @@ export interface Option<Value> {
   spoken?: string;
 }
 
-interface SegmentsProps<Value> {
+export interface SegmentsProps<Value> {
   /** Spoken, not drawn. */
   label: string;
   options: readonly Option<Value>[];

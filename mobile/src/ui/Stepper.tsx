@@ -2,8 +2,7 @@ import { SPACE } from '@wagelight/theme/metrics';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { announce } from './announce';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { Tappable, type PressHandler } from './Tappable';
@@ -20,10 +19,10 @@ interface StepperProps {
 
 /** A period with arrows to the one before and after, as a row of a `RowCard`. */
 export function Stepper({ title, unit, onStep, onPressTitle }: StepperProps): ReactElement {
-  // VoiceOver stays on the arrow, so it is told where the step led.
+  // VoiceOver stays on the arrow, so it is told where the step led. The next step may cut in.
   const hasStepped = useRef(false);
   useEffect(() => {
-    if (hasStepped.current) announce(title);
+    if (hasStepped.current) AccessibilityInfo.announceForAccessibility(title);
     hasStepped.current = false;
   }, [title]);
   const step = (direction: 1 | -1): void => {

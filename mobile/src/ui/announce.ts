@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { spellOutDurations } from './speech';
 
 const ECHO = 500;
 const justSaid = new Set<string>();
@@ -12,7 +13,10 @@ export function announce(words: string): void {
   if (justSaid.has(words)) return;
   justSaid.add(words);
   setTimeout(() => justSaid.delete(words), ECHO);
-  AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true, priority: 'high' });
+  AccessibilityInfo.announceForAccessibilityWithOptions(spellOutDurations(words), {
+    queue: true,
+    priority: 'high',
+  });
 }
 
 /** Announces the words when they appear or change. */

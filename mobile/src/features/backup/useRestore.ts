@@ -3,7 +3,6 @@ import { parseSnapshot, type ParsedSnapshot } from '@wagelight/record/snapshot/f
 import { restoreSnapshot } from '@wagelight/record/snapshot/restore';
 import { withSafetyCopy } from '@wagelight/record/snapshot/safetyCopies';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useRun } from '../../data/useRun';
 import { useServices } from '../../services/context';
 import { useCopyKeeper } from '../../store/iCloudCopy';
@@ -36,9 +35,7 @@ export function useRestore(): [Step, Restore] {
       const undo = (): Promise<void> => replace(() => parseSnapshot(before.json), true);
       setStep(isUndo ? { name: 'choosing' } : { name: 'restored', counts: snapshot.counts, undo });
     } catch (error) {
-      const problem = describeFailure(error);
-      AccessibilityInfo.announceForAccessibility(problem);
-      setStep({ name: 'choosing', problem });
+      setStep({ name: 'choosing', problem: describeFailure(error) });
     }
   }
 

@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { useRun } from '../../data/useRun';
 import type { ScreenProps } from '../../navigation/routes';
 import { useClose } from '../../navigation/useAppNavigation';
-import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/layout';
+import { Chips } from '../../ui/Chip';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 
@@ -14,20 +13,15 @@ export function KeywordSheet({ route }: ScreenProps<'ReminderKeyword'>): ReactEl
   const { measure } = route.params;
   const run = useRun();
   const close = useClose();
-  const present = keywordFor(measure);
   return (
     <Sheet title="Choose the keyword">
       <Text ink="muted">Which one word would bring the whole rule to mind?</Text>
-      <Row wrap role="radiogroup" aria-label="Keyword">
-        {keywordChoices(fullWording(measure)).map(keyword => (
-          <Chip
-            key={keyword}
-            label={keyword}
-            chosen={keyword === present}
-            onPress={() => run(chooseKeyword, { ruleId: measure.rule.id, keyword }).then(close)}
-          />
-        ))}
-      </Row>
+      <Chips
+        label="Keyword"
+        options={keywordChoices(fullWording(measure)).map(word => ({ value: word, label: word }))}
+        value={keywordFor(measure)}
+        onChange={keyword => run(chooseKeyword, { ruleId: measure.rule.id, keyword }).then(close)}
+      />
     </Sheet>
   );
 }

@@ -6,14 +6,19 @@ import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { CardList } from '../../ui/CardList';
-import { Chip } from '../../ui/Chip';
-import { Column, Row } from '../../ui/layout';
+import { Chips } from '../../ui/Chip';
+import { Column } from '../../ui/layout';
 import { NotLoaded } from '../../ui/Loaded';
 import { TabPage } from '../../ui/TabPage';
 import { NotificationTrouble } from '../settings/NotificationTrouble';
 import { MissedReminders } from './MissedReminders';
 import { NotAdvice } from './NotAdvice';
 import { RuleCard } from './RuleCard';
+
+const GROUPS = [
+  { value: null, label: 'All' },
+  ...RULE_GROUPS.map(({ id, label }) => ({ value: id, label })),
+];
 
 /** Leaves a card's reminder line on view between its field and the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
@@ -40,16 +45,7 @@ export function MeasuresScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <Column gap="md">
-            <Row wrap gap="xs" role="radiogroup" aria-label="Rules to show">
-              {[{ id: null, label: 'All' }, ...RULE_GROUPS].map(({ id, label }) => (
-                <Chip
-                  key={label}
-                  label={label}
-                  chosen={id === groupId}
-                  onPress={() => setGroupId(id)}
-                />
-              ))}
-            </Row>
+            <Chips label="Rules to show" options={GROUPS} value={groupId} onChange={setGroupId} />
             {measures.some(({ onSince }) => onSince !== null) && <NotificationTrouble isAlertOn />}
             <MissedReminders />
           </Column>

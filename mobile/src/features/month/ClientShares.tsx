@@ -3,10 +3,10 @@ import type { MonthFigures } from '@wagelight/core/month/figures';
 import { formatDuration, speakDuration } from '@wagelight/core/time/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Bar } from '../../ui/Bar';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { Bar } from './Bar';
 
 export function ClientShares({ figures }: { figures: MonthFigures }): ReactElement {
   return (

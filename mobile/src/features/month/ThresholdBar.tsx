@@ -3,7 +3,7 @@ import { nearMark } from '@wagelight/core/month/threshold';
 import type { PayStanding } from '@wagelight/core/paychecks/warning';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Bar } from './Bar';
+import { Bar } from '../../ui/Bar';
 
 interface Standings {
   progress: Progress;

@@ -10,10 +10,10 @@ import type { ReactElement } from 'react';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useLive } from '../../store/useLive';
 import { Card } from '../../ui/Card';
+import { FactLine } from '../../ui/FactLine';
 import { NotLoaded } from '../../ui/Loaded';
 import { Text } from '../../ui/Text';
 import { differenceWords } from './differenceWords';
-import { FactLine } from './FactLine';
 
 interface ClockComparisonProps {
   id: Id;

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import { useLive } from '../../store/useLive';
 import { Card } from '../../ui/Card';
+import { FactLine } from '../../ui/FactLine';
 import { Text } from '../../ui/Text';
-import { FactLine } from './FactLine';
 
 const MEANINGS: Record<Way, string> = {
   worked: 'What your timesheet comes to.',

@@ -1,6 +1,6 @@
 import { sittingTotals } from '@wagelight/core/editing/totals';
 import { yearOf } from '@wagelight/core/time/calendar';
-import { formatWeekdayAndDay } from '@wagelight/core/time/format';
+import { formatWeekdayAndDay, formatDuration } from '@wagelight/core/time/format';
 import { dayOf } from '@wagelight/core/time/zone';
 import { breakStart } from '@wagelight/core/work/sitting';
 import type { SittingDetails } from '@wagelight/record/editing/readSittingDetails';
@@ -20,7 +20,6 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { PayLine } from './PayLine';
 import { useShownParts } from './shownParts';
-import { SpanRow } from './SpanRow';
 import { spanWords } from './spanWords';
 import { Strip } from './Strip';
 
@@ -65,11 +64,12 @@ export function SittingParts(details: SittingDetails): ReactElement {
       <Section title="Tasks and breaks">
         <RowCard>
           {parts.map(({ part, name, times, seconds, ground }) => (
-            <SpanRow
+            <LinkRow
               key={part.start}
               title={name}
-              times={times}
-              seconds={seconds}
+              hint={times}
+              value={formatDuration(seconds)}
+              spokenAction="edit"
               swatch={<View style={[styles.swatch, ground]} />}
               onPress={() =>
                 part.taskId === null

@@ -6,11 +6,11 @@ import { breakStart, workedSeconds, type Sitting } from '@wagelight/core/work/si
 import { readRunningSitting } from '@wagelight/record/work/readSitting';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { dismissToast, showToast, type Toast } from '../../store/toasts';
 import { IsOnViewContext, useLiveWords } from '../../store/useLive';
+import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -29,9 +29,7 @@ function useCallAttention(title: string): void {
   const isOnView = use(IsOnViewContext);
   const tab = useNavigationState(({ routes, index }) => routes[index]?.name ?? '');
 
-  useEffect(() => {
-    if (isOnView) AccessibilityInfo.announceForAccessibility(title);
-  }, [isOnView, title]);
+  useAnnouncement(isOnView ? title : undefined);
 
   useEffect(() => {
     if (!TABS_WITH_FIGURES.includes(tab)) return;

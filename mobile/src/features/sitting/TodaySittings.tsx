@@ -1,3 +1,4 @@
+import { formatDuration } from '@wagelight/core/time/format';
 import { sittingShares } from '@wagelight/core/editing/totals';
 import type { Id } from '@wagelight/core/id';
 import type { Work } from '@wagelight/core/work/pricing';
@@ -12,7 +13,6 @@ import { RowCard } from '../../ui/Card';
 import { LinkRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Section } from '../../ui/Section';
-import { SpanRow } from './SpanRow';
 import { spanWords } from './spanWords';
 import { RecentUndo } from './UndoButton';
 
@@ -28,11 +28,12 @@ function Rows({ work, likelyClientId }: { work: Work; likelyClientId: Id | null 
   return (
     <RowCard>
       {rows.map(({ id, clientName, times, seconds }) => (
-        <SpanRow
+        <LinkRow
           key={id}
           title={clientName}
-          times={times}
-          seconds={seconds}
+          hint={times}
+          value={formatDuration(seconds)}
+          spokenAction="edit"
           onPress={() => navigation.navigate('Sitting', { sittingId: id })}
         />
       ))}

@@ -22,8 +22,6 @@ export function Elapsed({ running, variant }: Running & { variant: TypeVariant }
       variant={variant}
       ink={running ? 'neutral' : 'muted'}
       figures
-      numberOfLines={1}
-      adjustsFontSizeToFit
     >
       {formatElapsed(seconds)}
     </Text>
@@ -35,7 +33,8 @@ export function Earned({ running, variant }: Running & { variant: TypeVariant })
   return (
     <Text
       testID="earned"
-      accessibilityHint="Earned in this sitting"
+      role="group"
+      aria-label={`Earned in this sitting: ${formatCents(cents)}`}
       variant={variant}
       weight="bold"
       ink={running ? 'primary' : 'muted'}

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useHourStyle } from '../../store/preferences';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
+import { spellOutDurations } from '../../ui/speech';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -62,7 +63,12 @@ const SittingLines = memo(function SittingLines({
         ink="muted"
       />
       {remarks.length > 0 && (
-        <Text variant="caption" ink="muted">
+        <Text
+          variant="caption"
+          ink="muted"
+          role="note"
+          aria-label={spellOutDurations(remarks.join(', '))}
+        >
           {remarks.join(' · ')}
         </Text>
       )}
@@ -72,7 +78,7 @@ const SittingLines = memo(function SittingLines({
             <FigureLine title={task.name} figures={task.figures} />
             <PayRemark figures={task.figures} />
             {task.notes.map(note => (
-              <Column key={note.id} accessible style={styles.note}>
+              <Column key={note.id} style={styles.note}>
                 <Text variant="small">{note.text}</Text>
                 <Text variant="small" ink="muted">
                   {noteTimes(note, zone, hourStyle)}

@@ -5,10 +5,10 @@ import type { Side, YearMonth } from '@wagelight/core/year/figures';
 import { SPACE } from '@wagelight/theme/metrics';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Bar } from '../../ui/Bar';
 import { Row } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { Bar } from '../month/Bar';
 import { useOpenMonth } from '../month/monthOnView';
 
 const SIDE_WORDS: Record<Side, (amount: string) => string> = {

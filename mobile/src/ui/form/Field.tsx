@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useAnnouncement } from '../announce';
 import { Column } from '../layout';
 import { Text } from '../Text';
+import { useFooterScale } from '../textScale';
 
 export interface FieldWords {
   label: string;
@@ -18,10 +19,11 @@ interface FieldProps extends FieldWords {
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, error, isSelfLabelled, children }: FieldProps): ReactElement {
   useAnnouncement(error);
+  const footerScale = useFooterScale(label);
   const message = error ?? hint;
   return (
     <Column gap="xs">
-      <Text variant="label" ink="muted" aria-hidden={isSelfLabelled}>
+      <Text variant="label" ink="muted" aria-hidden={isSelfLabelled} {...footerScale.text}>
         {label}
       </Text>
       {children}

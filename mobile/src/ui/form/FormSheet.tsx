@@ -1,3 +1,4 @@
+import type { Tone } from '@wagelight/theme/colors';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -8,6 +9,7 @@ interface FormSheetProps {
   form: { submit: () => Promise<void>; problem: string | undefined };
   children: ReactNode;
   saveLabel?: string;
+  tone?: Tone;
   showsMoney?: boolean;
 }
 
@@ -15,15 +17,16 @@ interface FormSheetProps {
 export function FormFooter({
   form,
   saveLabel = 'Save',
-}: Pick<FormSheetProps, 'form' | 'saveLabel'>): ReactElement {
+  tone,
+}: Pick<FormSheetProps, 'form' | 'saveLabel' | 'tone'>): ReactElement {
   return (
     <>
       {form.problem !== undefined && <Notice tone="danger" message={form.problem} />}
-      <Button label={saveLabel} onPress={form.submit} />
+      <Button label={saveLabel} tone={tone} onPress={form.submit} />
     </>
   );
 }
 
-export function FormSheet({ form, saveLabel, ...sheet }: FormSheetProps): ReactElement {
-  return <Sheet footer={<FormFooter form={form} saveLabel={saveLabel} />} {...sheet} />;
+export function FormSheet({ form, saveLabel, tone, ...sheet }: FormSheetProps): ReactElement {
+  return <Sheet footer={<FormFooter form={form} saveLabel={saveLabel} tone={tone} />} {...sheet} />;
 }

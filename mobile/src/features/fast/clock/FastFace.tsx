@@ -21,13 +21,7 @@ export function FastFace({ fast }: { fast: Fast | null }): ReactElement {
         <Text weight="bold" ink={summary ? 'info' : 'muted'} {...IN_RING}>
           {summary?.stateName ?? 'Ready'}
         </Text>
-        <Text
-          variant="figure"
-          ink={summary ? 'neutral' : 'muted'}
-          figures
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text variant="figure" ink={summary ? 'neutral' : 'muted'} figures>
           {formatElapsed(summary?.seconds ?? 0)}
         </Text>
         <Text ink="muted" {...IN_RING}>

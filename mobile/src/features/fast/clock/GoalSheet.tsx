@@ -3,14 +3,16 @@ import { count } from '@wagelight/core/text';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import type { ScreenProps } from '../../../navigation/routes';
-import { Chip } from '../../../ui/Chip';
+import { Chips } from '../../../ui/Chip';
 import { FormNumber } from '../../../ui/form/fields';
 import { useSaveForm } from '../../../ui/form/useSaveForm';
-import { Row } from '../../../ui/layout';
 import { FastFormSheet } from '../FastFormSheet';
 import { chooseGoal } from './goalChoice';
 
-const COMMON_GOALS = [12, 14, 16, 18, 20, 24];
+const COMMON_GOALS = [12, 14, 16, 18, 20, 24].map(value => ({
+  value,
+  label: count(value, 'hour'),
+}));
 
 const schema = z.object({ goalHours: typedGoalField });
 
@@ -27,17 +29,13 @@ export function GoalSheet({ route }: ScreenProps<'FastGoal'>): ReactElement {
 
   return (
     <FastFormSheet title="Your goal" form={form} saveLabel="Set goal">
-      <Row wrap role="radiogroup" aria-label="Common goals">
-        {COMMON_GOALS.map(hours => (
-          <Chip
-            key={hours}
-            label={count(hours, 'hour')}
-            tone="info"
-            chosen={hours === route.params.goalHours}
-            onPress={() => pick(hours)}
-          />
-        ))}
-      </Row>
+      <Chips
+        label="Common goals"
+        tone="info"
+        options={COMMON_GOALS}
+        value={route.params.goalHours}
+        onChange={pick}
+      />
       <FormNumber
         form={form}
         name="goalHours"

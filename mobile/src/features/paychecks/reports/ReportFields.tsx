@@ -4,10 +4,10 @@ import {
   type ReportEntry,
 } from '@wagelight/core/paychecks/reported';
 import type { ReactElement } from 'react';
+import { ChipChoices } from '../../../ui/form/ChipChoices';
 import { FormBox, FormText } from '../../../ui/form/fields';
 import type { SaveForm } from '../../../ui/form/useSaveForm';
 import { DayBox, type BoxProps } from '../../../ui/form/WhenBoxes';
-import { ChipChoices } from '../ChipChoices';
 import { METHOD_NAMES } from './methodNames';
 
 const METHODS = REPORT_METHODS.map(value => ({ value, label: METHOD_NAMES[value] }));

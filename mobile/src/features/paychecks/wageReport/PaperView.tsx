@@ -8,9 +8,9 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import { CardList } from '../../../ui/CardList';
 import { Card } from '../../../ui/Card';
+import { FactLine } from '../../../ui/FactLine';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { FactLine } from '../FactLine';
 import { TableLines } from './TableLines';
 
 function TablesCard({ tables }: { tables: [PaperTable, ...PaperTable[]] }): ReactElement {

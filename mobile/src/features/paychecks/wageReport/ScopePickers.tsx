@@ -2,9 +2,9 @@ import { withFirstMonth, withLastMonth, type ReportScope } from '@wagelight/core
 import { readClients } from '@wagelight/record/work/readClients';
 import { useState, type ReactElement } from 'react';
 import { useRecordQuery } from '../../../data/useRecordQuery';
+import { ChipChoices } from '../../../ui/form/ChipChoices';
 import { MonthBox, MonthPicker } from '../../../ui/form/MonthBox';
 import { Segments } from '../../../ui/Segments';
-import { ChipChoices } from '../ChipChoices';
 
 const LENGTHS = [
   { value: false, label: 'One month' },

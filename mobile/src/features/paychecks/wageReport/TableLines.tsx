@@ -1,8 +1,8 @@
 import { DETAIL_SEPARATOR, type PaperTable, type Row } from '@wagelight/documents/paper/paper';
 import type { ReactElement } from 'react';
+import { FactLine } from '../../../ui/FactLine';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { FactLine } from '../FactLine';
 
 /** Where a table has one of these, it stands at the right and the other columns go beneath. */
 const LEADING_COLUMNS = ['Amount', 'Gross'];

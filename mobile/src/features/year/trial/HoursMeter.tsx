@@ -7,9 +7,9 @@ import type { Stint } from '@wagelight/core/work/slices';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../store/liveClock';
 import { useLive } from '../../../store/useLive';
+import { Bar } from '../../../ui/Bar';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
-import { Bar } from '../../month/Bar';
 
 /** Shown only to someone who works for themselves. */
 export function HoursMeter({ work, month }: { work: Work<Stint>; month: Month }): ReactNode {

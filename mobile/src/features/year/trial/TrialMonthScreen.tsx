@@ -18,13 +18,13 @@ import { useToday } from '../../../store/liveClock';
 import { showToast } from '../../../store/toasts';
 import { useLive } from '../../../store/useLive';
 import { Card, RowCard } from '../../../ui/Card';
+import { FactLine } from '../../../ui/FactLine';
 import { LinkRow } from '../../../ui/ListRow';
 import { Loaded } from '../../../ui/Loaded';
 import { Notice } from '../../../ui/Notice';
 import { Page } from '../../../ui/Page';
 import { Text } from '../../../ui/Text';
 import { useOpenMonth } from '../../month/monthOnView';
-import { FactLine } from '../../paychecks/FactLine';
 import { HoursMeter } from './HoursMeter';
 import { AmountQuestions } from './Questions';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Column, Row } from './layout';
+import { Text } from './Text';
 
 type FactLineProps = { label: string; value: string; hint?: string; spokenValue?: string } & Pick<
   ComponentProps<typeof Text>,

@@ -2,7 +2,7 @@ import type { Tone } from '@wagelight/theme/colors';
 import { RADIUS } from '@wagelight/theme/metrics';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { themedStyles, useColors } from '../../ui/theme';
+import { themedStyles, useColors } from './theme';
 
 interface BarProps {
   value: number;
