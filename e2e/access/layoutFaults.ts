@@ -36,7 +36,7 @@ export function textFaults(view: Element) {
         frames.push({ box: frame.getBoundingClientRect(), holdsHeight: !scroller });
     }
 
-    const pieces = /[−+-]?\$[\d,.]*\d|[\p{L}\d]+([:,.’]\w+)*|\S/gu;
+    const pieces = /[−+-]?\$[\d,.]*\d|@\S+|[\p{L}\d]+([:,./’]\w+)*|\S/gu;
     for (const { 0: word, index } of node.textContent!.matchAll(pieces)) {
       const boxes = boxesOf(node, index, index + word.length);
       const isBroken = boxes.some(box => box.top !== boxes[0].top);
