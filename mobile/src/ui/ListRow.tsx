@@ -52,7 +52,7 @@ function Content({
   const isTextLarge = useIsTextLarge();
   return (
     <>
-      {swatch}
+      {!isTextLarge && swatch}
       {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <Row wrap style={styles.body}>
         <Column style={[styles.words, isTextLarge && styles.ownLine]}>
