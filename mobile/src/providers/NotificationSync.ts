@@ -1,17 +1,21 @@
+import { afterHanding, firedIds } from '@wagelight/core/notifications/handed';
 import { readSchedule } from '@wagelight/record/schedule/readSchedule';
 import { useCallback, useEffect, useRef } from 'react';
+import { z } from 'zod';
 import { useRecord } from '../data/recordContext';
 import { useServices } from '../services/context';
-import { useFlag } from '../store/flags';
+import { defineFlag, getFlag, setFlag, useFlag } from '../store/flags';
 import { resetLiveClock } from '../store/liveClock';
 import { useNotificationStatus } from '../store/notificationStatus';
 import { lockScreenDetailsFlag, useHourStyle } from '../store/preferences';
 import { useFollowRecord } from './useFollowRecord';
 
+const handedFlag = defineFlag('alertsHanded', z.record(z.string(), z.number()), {});
+
 /** Hands the system the whole schedule ahead of time, since the app will be asleep. */
 export function NotificationSync(): null {
   const record = useRecord();
-  const { notifications, device } = useServices();
+  const { notifications, device, flags } = useServices();
   const [withDetails] = useFlag(lockScreenDetailsFlag);
   const hourStyle = useHourStyle();
   const knownPermission = useNotificationStatus(status => status.permission);
@@ -29,15 +33,23 @@ export function NotificationSync(): null {
         if (permission !== knownPermission) useNotificationStatus.setState({ permission });
         if (permission !== 'allowed') return;
         const at = resetLiveClock(device);
-        const planned = await record.read(readSchedule, { ...at, hourStyle, withDetails });
+        const handed = getFlag(handedFlag);
+        const fired = firedIds(handed, at.now);
+        const planned = await record.read(readSchedule, { ...at, hourStyle, withDetails, fired });
         const schedule = JSON.stringify([at.zone, planned]);
-        if (schedule !== before) await notifications.replacePending(planned);
+        if (schedule !== before) {
+          await notifications.replacePending(planned);
+          // If this cannot be kept, the worst is an alert that comes twice.
+          await setFlag(flags, handedFlag, afterHanding(handed, planned, at.now)).catch(
+            () => undefined,
+          );
+        }
         handedOver.current = schedule;
         useNotificationStatus.setState({ hasFailed: false });
       } catch {
         useNotificationStatus.setState({ hasFailed: true });
       }
-    }, [record, notifications, device, knownPermission, hourStyle, withDetails]),
+    }, [record, notifications, device, flags, knownPermission, hourStyle, withDetails]),
   );
   return null;
 }

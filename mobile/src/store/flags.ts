@@ -27,7 +27,7 @@ const useStoredFlags = create<Record<string, unknown>>(() => ({}));
 let retry: ReturnType<typeof setTimeout> | undefined;
 
 /** `initial` also stands in for a flag that cannot be read, so it must send nothing anywhere. */
-export function defineFlag<Value extends string | number | boolean | null>(
+export function defineFlag<Value>(
   name: string,
   schema: z.ZodType<Value>,
   initial: NoInfer<Value>,

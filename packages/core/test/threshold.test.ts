@@ -189,7 +189,11 @@ test('alerts fall at 80% and 15 minutes before the amount, or just after work be
       const ifStopped = instant => grossAt(record, month, instant, true);
       const began = record.sittings.at(-1).segments.at(-1).start;
       const amount = ifStopped(began) + room;
-      const alerts = thresholdAlerts(watchOf(record, month, amount), record.at);
+      const alerts = thresholdAlerts(watchOf(record, month, amount), {
+        ...record.at,
+        now: began,
+        fired: [`threshold-80-${month}`],
+      }).filter(({ at }) => at > began);
 
       for (const [name, mark, lead] of [
         ['80', (amount * 4) / 5, 0],

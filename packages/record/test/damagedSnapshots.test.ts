@@ -153,7 +153,7 @@ async function expectUsable() {
     await read(readTrial, '2027-01'),
     await read(readFasting),
     await read(readMeasures),
-    await read(readSchedule, { ...phone, withDetails: true }),
+    await read(readSchedule, { ...phone, withDetails: true, fired: [] }),
   ];
   for (const { id } of await read(readClients)) shown.push(await app.timesheet(id, ALL_TIME));
   expect(JSON.stringify(shown, (_, value) => (Number.isNaN(value) ? '#NaN' : value))).not.toContain(

@@ -27,7 +27,7 @@ async function learner({ isOn = true } = {}) {
     if (time) t.setTime(time);
     return t.run(command, input);
   };
-  const pending = () => t.read(readSchedule, { ...t.phone, withDetails: false });
+  const pending = () => t.read(readSchedule, { ...t.phone, withDetails: false, fired: [] });
   return {
     ...t,
     measure,

@@ -1,5 +1,6 @@
 import { monthFigures } from '@wagelight/core/month/figures';
 import { outlookFor, timeLeft } from '@wagelight/core/month/outlook';
+import { afterHanding, firedIds } from '@wagelight/core/notifications/handed';
 import { monthOf } from '@wagelight/core/time/calendar';
 import { todayAt } from '@wagelight/core/time/zone';
 import { readMonth, readWatch } from '../src/month/readMonth';
@@ -26,6 +27,7 @@ export async function monthRecord({ now = '2027-01-12 09:00', hourly = '20', rul
       payRules: [{ from: '1970-01-01', overtime: null, incrementMinutes: null, ...rule }],
     });
   }
+  let handed = {};
   return {
     ...app,
     clientId,
@@ -46,8 +48,11 @@ export async function monthRecord({ now = '2027-01-12 09:00', hourly = '20', rul
       const watch = await app.read(readWatch, monthOf(todayAt(app.phone)));
       return timeLeft(outlookFor(watch, await app.read(readClient, id), app.phone), app.phone.now);
     },
+    /** Rebuilds the schedule and hands it to the system, as the app does after each change. */
     async alerts(withDetails = false) {
-      const all = await app.read(readSchedule, { ...app.phone, withDetails });
+      const fired = firedIds(handed, app.phone.now);
+      const all = await app.read(readSchedule, { ...app.phone, withDetails, fired });
+      handed = afterHanding(handed, all, app.phone.now);
       return all.filter(({ id }) => id.startsWith('threshold'));
     },
   };

@@ -56,7 +56,7 @@ test('paycheck totals that are under say how much work they leave out', async ()
 
 test('the last alert comes 15 minutes before paychecks and the clock reach the amount', async () => {
   const t = await withBonus(10, RUNNING);
-  const alerts = await t.read(readThresholdAlerts, { ...t.phone, withDetails: false });
+  const alerts = await t.read(readThresholdAlerts, { ...t.phone, withDetails: false, fired: [] });
   expect(alerts.find(({ id }) => id === 'threshold-warning-2027-01')).toMatchObject({
     at: local('2027-01-25 12:15'),
     body: expect.stringContaining('counts your paychecks'),

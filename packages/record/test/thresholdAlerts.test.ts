@@ -41,6 +41,39 @@ test('an edit that takes gross back under 80% sets that alert again', async () =
   expect(await times(app)).toEqual(today('13:00', '13:45'));
 });
 
+describe('an alert whose moment is jumped over comes at once, and only once', () => {
+  test.each([
+    ['12:30', 'You are past 80%'],
+    ['12:40', '9 minutes left'],
+    ['13:40', 'No time left this month'],
+  ])('when time is added by hand at %s: %s', async (time, title) => {
+    const app = await monthRecord();
+    await app.watch('100');
+    await app.start();
+    await app.alerts();
+    app.setTime(`2027-01-12 ${time}`);
+    await app.work(['2027-01-04 09:00', '2027-01-04 10:10']);
+    const [owed] = await app.alerts();
+    expect(owed).toMatchObject({ title, at: local(`2027-01-12 ${time}:05`) });
+
+    app.setTime(`2027-01-12 ${time}:06`);
+    expect((await app.alerts()).map(({ id }) => id)).not.toContain(owed.id);
+  });
+
+  test('when the clock starts after time added by hand has passed 80%', async () => {
+    const app = await monthRecord();
+    await app.watch('100');
+    await app.work(['2027-01-04 09:00', '2027-01-04 13:10']);
+    await app.start();
+    expect(await times(app)).toEqual(today('09:00:05', '09:35'));
+    app.setTime('2027-01-12 09:10');
+    await app.run(stopClock, null);
+    await app.alerts();
+    await app.start();
+    expect(await times(app)).toEqual(today('09:35'));
+  });
+});
+
 test('the switch turns both off', async () => {
   const app = await monthRecord();
   await app.watch('100', { alertAt80: false });

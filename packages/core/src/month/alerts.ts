@@ -28,10 +28,10 @@ function warningWords(left: number, name: string): { title: string; body: string
   return { title: `${minutes} left`, body: `Working on reaches ${name} in about ${minutes}.` };
 }
 
-/** A month's two alerts, if the clock runs on. One whose time has passed has already fired. */
+/** A month's two alerts, if the clock runs on. One that is overdue and has not fired comes at once. */
 export function thresholdAlerts(
   watch: Watch,
-  at: Moment & { withDetails: boolean },
+  at: Moment & { withDetails: boolean; fired: readonly string[] },
 ): PlannedNotification[] {
   const { work, threshold } = watch;
   const { running } = work;
@@ -40,6 +40,7 @@ export function thresholdAlerts(
 
   const course = workingOn(work, client, at);
   const amount = centsOf(threshold);
+  if (course.grossAtStart > amount) return [];
   const month = monthOf(work.range.from);
   const link = linkTo({ tab: 'Timer' });
   const name = at.withDetails
@@ -47,32 +48,38 @@ export function thresholdAlerts(
     : 'your monthly amount';
   // With an increment, a switch of task adds money at once, so it is a new start.
   const earliest = (course.incrementMinutes ? course.start : unbrokenSince(running)) + HEAD_START;
+  const timed = (kind: string, due: Instant): Omit<PlannedNotification, 'title' | 'body'> => {
+    const id = `threshold-${kind}-${month}`;
+    const isOwed = due <= at.now && !at.fired.includes(id);
+    return { id, at: isOwed ? at.now + HEAD_START : due, link, mustFire: true };
+  };
   const alerts: PlannedNotification[] = [];
-
-  const nearAt = course.firstMeeting(nearMark(amount));
-  if (nearAt !== null && nearAt > course.start) {
-    alerts.push({
-      id: `threshold-80-${month}`,
-      at: Math.max(nearAt, earliest),
-      title: `You are at ${NEAR_PERCENT}%`,
-      body: `This month’s estimate has come to ${NEAR_PERCENT}% of ${name}.`,
-      link,
-    });
-  }
 
   // Paychecks above the clock's figure leave less to earn, so they bring the warning forward.
   const lowered = amount - payAboveClock(watch, countMonthAt(watch, course.start));
-  const limit = [lowered, amount].find(each => course.grossAtStart <= each);
-  const reachesAt = limit === undefined ? null : course.firstMeeting(limit);
-  if (reachesAt !== null) {
-    const warnAt = Math.max(reachesAt - WARNING, earliest);
-    const { title, body } = warningWords(reachesAt - warnAt, name);
+  const limit = course.grossAtStart <= lowered ? lowered : amount;
+  const reachesAt = course.firstMeeting(limit);
+
+  const nearAt = course.firstMeeting(nearMark(amount));
+  // Once the warning is due, news of having passed 80% would only muddle it.
+  const isWarningDue = reachesAt !== null && reachesAt - WARNING <= at.now;
+  const isPast = nearAt !== null && nearAt <= Math.max(at.now, course.start);
+  if (nearAt !== null && !(isPast && isWarningDue)) {
+    const wasNear = nearAt === course.start;
     alerts.push({
-      id: `threshold-warning-${month}`,
-      at: warnAt,
+      ...timed('80', wasNear ? Math.min(nearAt, at.now) : Math.max(nearAt, earliest)),
+      title: `You are ${isPast ? 'past' : 'at'} ${NEAR_PERCENT}%`,
+      body: `This month’s estimate has ${isPast ? 'passed' : 'come to'} ${NEAR_PERCENT}% of ${name}.`,
+    });
+  }
+
+  if (reachesAt !== null) {
+    const warning = timed('warning', Math.max(reachesAt - WARNING, earliest));
+    const { title, body } = warningWords(reachesAt - warning.at, name);
+    alerts.push({
+      ...warning,
       title,
       body: limit === amount ? body : `${body} That counts your paychecks.`,
-      link,
     });
   }
   return alerts;

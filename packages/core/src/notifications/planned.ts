@@ -8,4 +8,6 @@ export interface PlannedNotification {
   body: string;
   /** What a tap opens, such as `wagelight://timer`. */
   link: string;
+  /** The phone remembers whether it fired, so that an edit cannot carry the user past it. */
+  mustFire?: true;
 }
