@@ -18,6 +18,7 @@ import { Placeholder } from '../../ui/Placeholder';
 import type { PressHandler } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
+import { AnyAlertTrouble } from '../settings/NotificationTrouble';
 import { ChooseCopy } from './ChooseCopy';
 import { useRestore } from './useRestore';
 
@@ -70,6 +71,7 @@ function Restored({ counts, onUndo }: { counts: RowCounts; onUndo: PressHandler 
         title="Your record is back"
         message={`It has ${describeContents(counts)}.`}
       />
+      <AnyAlertTrouble />
       {running && (
         <Notice
           tone="warning"

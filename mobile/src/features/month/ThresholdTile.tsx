@@ -1,7 +1,6 @@
 import { formatCents, formatShortAmount } from '@wagelight/core/money/format';
 import { progressOf, type Progress, type Watch } from '@wagelight/core/month/figures';
 import { payStanding, type PayStanding } from '@wagelight/core/paychecks/warning';
-import { monthOf } from '@wagelight/core/time/calendar';
 import { formatDuration, speakDuration } from '@wagelight/core/time/format';
 import { hoursWarning } from '@wagelight/core/trial/words';
 import type { Client } from '@wagelight/core/work/client';
@@ -9,11 +8,11 @@ import { readWatchAndClient } from '@wagelight/record/month/readMonth';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement, ReactNode } from 'react';
 import { useRecordQuery } from '../../data/useRecordQuery';
-import { useToday } from '../../store/liveClock';
 import { useLive, useLiveWords } from '../../store/useLive';
 import { StatTile } from '../../ui/StatTile';
 import { toneOf } from './ThresholdBar';
 import { useTimeLeft } from './useTimeLeft';
+import { useWatchedMonth } from './useWatchedMonth';
 
 interface ToGoProps {
   watch: Watch;
@@ -61,6 +60,6 @@ function WatchTile({ watch, client }: Pick<ToGoProps, 'watch' | 'client'>): Reac
 }
 
 export function ThresholdTile({ otherwise }: { otherwise: ReactNode }): ReactNode {
-  const query = useRecordQuery(readWatchAndClient, monthOf(useToday()));
+  const query = useRecordQuery(readWatchAndClient, useWatchedMonth());
   return query.isSuccess && query.data ? <WatchTile {...query.data} /> : otherwise;
 }

@@ -2,7 +2,7 @@ import { formatCents, formatShortAmount } from '@wagelight/core/money/format';
 import { progressOf, type Watch } from '@wagelight/core/month/figures';
 import { timeLeftWords } from '@wagelight/core/month/words';
 import { payStanding } from '@wagelight/core/paychecks/warning';
-import { monthOf, yearOf } from '@wagelight/core/time/calendar';
+import { yearOf } from '@wagelight/core/time/calendar';
 import { formatDuration, speakDuration } from '@wagelight/core/time/format';
 import type { Client } from '@wagelight/core/work/client';
 import { readWatchAndClient } from '@wagelight/record/month/readMonth';
@@ -14,7 +14,6 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useRecordQuery } from '../../data/useRecordQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useToday } from '../../store/liveClock';
 import { useLive, useLiveWords } from '../../store/useLive';
 import { RowCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -29,6 +28,7 @@ import { StandingLine } from './StandingLine';
 import { ThresholdBar } from './ThresholdBar';
 import { ComingPaychecks, TimerWarnings } from './TimerWarnings';
 import { useTimeLeft } from './useTimeLeft';
+import { useWatchedMonth } from './useWatchedMonth';
 
 interface Watched {
   watch: Watch;
@@ -108,7 +108,7 @@ function ThresholdCard({ watch, client, onEdit }: Watched & { onEdit: () => void
 
 export function TimerThreshold({ client }: { client: Client }): ReactNode {
   const navigation = useAppNavigation();
-  const month = monthOf(useToday());
+  const month = useWatchedMonth();
   // Today's tile has read this already, so the card is there when the tab opens.
   const query = useRecordQuery(readWatchAndClient, month);
   const edit = (): void => navigation.navigate('Threshold', { month });

@@ -4,7 +4,7 @@ import { lockScreenDetailsFlag } from '../../store/preferences';
 import { RowCard } from '../../ui/Card';
 import { SwitchRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { NotificationTrouble } from './NotificationTrouble';
+import { AnyAlertTrouble } from './NotificationTrouble';
 
 export function AlertSettings(): ReactElement {
   const [withDetails, setWithDetails] = useFlag(lockScreenDetailsFlag);
@@ -18,7 +18,7 @@ export function AlertSettings(): ReactElement {
           onChange={setWithDetails}
         />
       </RowCard>
-      <NotificationTrouble />
+      <AnyAlertTrouble />
     </Section>
   );
 }

@@ -1,6 +1,10 @@
+import { monthOf } from '@wagelight/core/time/calendar';
+import { isAnyAlertOn } from '@wagelight/record/schedule/isAnyAlertOn';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
+import { useRecordQuery } from '../../data/useRecordQuery';
 import { useServices } from '../../services/context';
+import { useToday } from '../../store/liveClock';
 import { useAskToNotify, useNotificationStatus } from '../../store/notificationStatus';
 import { Notice } from '../../ui/Notice';
 
@@ -37,4 +41,10 @@ export function NotificationTrouble({ isAlertOn = false }: { isAlertOn?: boolean
       />
     )
   );
+}
+
+/** The same, for whichever alerts the record has on. */
+export function AnyAlertTrouble(): ReactNode {
+  const { data: isAlertOn } = useRecordQuery(isAnyAlertOn, monthOf(useToday()));
+  return <NotificationTrouble isAlertOn={isAlertOn} />;
 }
