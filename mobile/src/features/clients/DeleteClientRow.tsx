@@ -16,12 +16,13 @@ import { LinkRow } from '../../ui/ListRow';
 
 function questionFor(client: Client, holdings: ClientHoldings): Question<'archive' | 'delete'> {
   const loss = describeHoldings(holdings);
-  const offersArchive = loss !== null && !client.archived;
+  const offersArchive = loss !== null && !client.archived && holdings.running === 0;
   const paragraphs = [
     loss === null
       ? 'No time or pay is recorded for this client. Its rates and tasks will go.'
       : `This also deletes ${loss}. Your timesheets, monthly totals and new wage reports will no longer count them.`,
-    holdings.running > 0 && 'The clock is running for this client, and that time will go too.',
+    holdings.running > 0 &&
+      'The clock is running for this client, and that time will go too. To archive the client instead, stop the clock first.',
     holdings.reports > 0 &&
       'Wage reports that you have logged keep their copies, with this client’s name and pay.',
     offersArchive && 'Archiving hides the client from the Timer and keeps everything.',

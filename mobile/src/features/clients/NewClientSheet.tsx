@@ -24,6 +24,7 @@ export function NewClientSheet({ route }: ScreenProps<'NewClient'>): ReactElemen
   return (
     <FormSheet
       title="New client"
+      showsMoney
       form={form}
       saveLabel={then === 'start' ? 'Save and start' : 'Save'}
     >

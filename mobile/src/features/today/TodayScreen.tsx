@@ -8,6 +8,7 @@ import { Loaded } from '../../ui/Loaded';
 import { TabPage } from '../../ui/TabPage';
 import { CopyBanner } from '../backup/CopyBanner';
 import { RestoreOffer } from '../backup/RestoreOffer';
+import { NoClients } from '../clients/NoClients';
 import { MissedReminders } from '../measures/MissedReminders';
 import { OvertimeOffer } from '../payRules/OvertimeOffer';
 import { StillWorking } from '../sitting/StillWorking';
@@ -32,7 +33,8 @@ export function TodayScreen(): ReactElement {
           <>
             <Sentence today={today} />
             <StillWorking />
-            {today.clock ? <QuickClock clock={today.clock} /> : <Welcome />}
+            {today.clock && <QuickClock clock={today.clock} />}
+            {!today.clock && (today.hasSittings ? <NoClients /> : <Welcome />)}
             <OvertimeOffer work={today.work} />
             <MissedReminders />
             <RestoreOffer />
