@@ -1,7 +1,7 @@
-import { monthRange } from '@wagelight/core/time/calendar';
+import { ALL_TIME, monthRange } from '@wagelight/core/time/calendar';
 import { grossOf, priceWork } from '@wagelight/core/work/pricing';
 import { startClock } from '../src/work/clock';
-import { setRate } from '../src/work/rates';
+import { readMonthChanges, setRate } from '../src/work/rates';
 import { readWork, readWorkTotals } from '../src/work/readWork';
 import { testRecord } from './testRecord';
 
@@ -38,5 +38,14 @@ describe.each([readWork, readWorkTotals])('%p', query => {
     await t.run(startClock, { clientId, taskName: 'Drafting' });
     t.setTime('2027-03-01 02:00');
     expect(await centsInMarch()).toBe(4000);
+  });
+
+  test('a change proposed for one of its clients prices earlier months at their own rates', async () => {
+    await t.addSitting(clientId, ['2027-01-05 09:00', '2027-01-05 09:45']);
+    const [client] = (await march()).clients;
+    const payRules = [{ from: ALL_TIME.from, overtime: null, incrementMinutes: 30 }];
+    expect(
+      await t.read(readMonthChanges, { ...client, payRules }, ALL_TIME.from, t.phone.now),
+    ).toEqual([{ month: '2027-01', before: 1500, after: 2000 }]);
   });
 });

@@ -65,8 +65,11 @@ export async function readMonthChanges(
     );
   };
 
-  const before = new Map(await grossByMonth(await requireClient(db, proposed.id)));
-  return (await grossByMonth(proposed))
+  const stored = await requireClient(db, proposed.id);
+  // A client from a `Work` lacks its old rates. No proposal removes a first rate.
+  const older = stored.rates.filter(rate => proposed.rates.every(other => rate.from < other.from));
+  const before = new Map(await grossByMonth(stored));
+  return (await grossByMonth({ ...proposed, rates: [...older, ...proposed.rates] }))
     .map(([month, after]) => ({ month, before: before.get(month) ?? 0, after }))
     .filter(change => change.before !== change.after);
 }
