@@ -1,4 +1,5 @@
 import { fill, option } from '../steps';
+import { RARE_QUESTIONS } from './rareQuestions';
 import { dialog, press, presses, screen, tab, type Stop } from './stops';
 
 /** Every screen and how to reach it. Each leg starts from a fresh launch. */
@@ -90,6 +91,7 @@ export const TOUR: Record<string, Stop[]> = {
       screen('FastGoal', presses('End fast', 'Dismiss', 'Goal')),
     ),
   ],
+  'rare questions': RARE_QUESTIONS,
   settings: [
     screen(
       'Settings',
