@@ -20,14 +20,14 @@ test('a relaunch keeps everything, and a reinstall only iCloud and the Keychain'
 }) => {
   const phone = await openApp({
     scenario,
-    flags: { seen: 'yes' },
+    flags: { seen: 'true' },
     iCloudFiles: { 'a #1.json': '{}' },
     airplaneMode: true,
   });
   await phone.relaunch({ at: '2027-01-13 08:00' });
   expect(await phone.rows(CLIENTS)).toEqual([{ name: 'Harbor Legal' }]);
   expect((await phone.databaseBytes()).includes('Harbor Legal')).toBe(true);
-  expect(await phone.state()).toMatchObject({ flags: { seen: 'yes' }, airplaneMode: true });
+  expect(await phone.state()).toMatchObject({ flags: { seen: 'true' }, airplaneMode: true });
   expect(await phone.now()).toBe(Date.parse('2027-01-13T13:00:00Z'));
 
   await phone.reinstall();
