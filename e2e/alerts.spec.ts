@@ -48,3 +48,24 @@ test('after a flight east at the month’s end, the Timer watches the month bein
   await openTab(page, 'Timer');
   await expect(words(page, '$950.00 of $1,000')).toBeVisible();
 });
+
+test('a tapped reminder asks before it leaves typed text, and closes a stray dialog', async ({
+  page,
+  openApp,
+}) => {
+  const phone = await openApp({ scenario: { clients: [client()] } });
+  await tap(page, 'Settings');
+  await tap(page, /^Clients/);
+  await tap(page, 'Add a client');
+  await fill(page, { 'Client name': 'Elm Care', 'Hourly rate': '20' });
+  await phone.openLink('wagelight://rule/report-work');
+  await tap(page, 'Keep editing');
+  await tap(page, 'Save');
+
+  await tap(page, /^Elm Care/);
+  await tap(page, 'Delete client');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await phone.openLink('wagelight://rule/report-work');
+  await expect(words(page, /^Tell Social Security about changes/)).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});

@@ -5,6 +5,7 @@ import {
 import { readLink } from '@wagelight/core/notifications/links';
 import { useEffect, useState } from 'react';
 import { useServices } from '../services/context';
+import { useOpenQuestion } from '../store/questions';
 import { chooseClient } from '../store/timerChoice';
 import type { RootRoutes } from './routes';
 
@@ -22,6 +23,7 @@ export function useLinks(): {
     const open = (url: string): void => {
       const target = readLink(url);
       if (!target) return;
+      useOpenQuestion.getState()?.settle(null);
       // A tap on the Lock Screen clock means the running one.
       chooseClient(null);
       navigation.navigate(
@@ -29,7 +31,9 @@ export function useLinks(): {
         { screen: 'tab' in target ? target.tab : 'Measures' },
         { pop: true },
       );
-      if ('ruleId' in target) navigation.navigate('Rule', target);
+      // A form with unsaved input holds the screen, and asks first.
+      const isHeld = useOpenQuestion.getState() !== null;
+      if ('ruleId' in target && !isHeld) navigation.navigate('Rule', target);
     };
     const subscriptions = [device.onLink(open), notifications.onTap(open)];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
