@@ -19,7 +19,7 @@ export interface ButtonProps {
   tone?: Tone;
   /** The one main action of a tab. */
   large?: boolean;
-  /** Shares a wrapping `Row` with its neighbours. */
+  /** Shares a wrapping `Row` with its neighbors. */
   grow?: boolean;
   disabled?: boolean;
 }

@@ -13,7 +13,7 @@ interface StatTileProps {
   value: string;
   hint: string;
   icon: LucideIcon;
-  /** Colours the value as well as the icon. */
+  /** Colors the value as well as the icon. */
   tone?: Tone;
   /** In place of the value and hint, where they hold abbreviations. */
   spoken?: string;

@@ -75,7 +75,7 @@ export function Tappable({
   );
 }
 
-/** A control that also springs under the finger. `outerStyle` places it among its neighbours. */
+/** A control that also springs under the finger. `outerStyle` places it among its neighbors. */
 export function SpringTappable({
   outerStyle,
   ...rest

@@ -61,7 +61,7 @@ export function useColors(): Colors {
   return COLORS[useScheme()];
 }
 
-/** Makes a hook for a style sheet that depends on the colours. */
+/** Makes a hook for a style sheet that depends on the colors. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {

@@ -12,7 +12,7 @@ function contrast(a, b) {
   return (light + 0.05) / (dark + 0.05);
 }
 
-describe.each(Object.entries(COLORS))('the %s colours', (_, colors) => {
+describe.each(Object.entries(COLORS))('the %s colors', (_, colors) => {
   const tones = Object.values(colors).filter(value => typeof value === 'object');
   const grounds = [colors.page, colors.surface, colors.track];
 
