@@ -60,7 +60,7 @@ test('neither a refused restore nor an empty record uses up a safety copy', asyn
   const command = withSafetyCopy(safetyCopies, 'restore', restoreSnapshot);
   const snapshot = parseCopy(await jsonOf(app));
   await (await testRecord()).run(command, { snapshot });
-  snapshot.tables.segments.rows.pop();
+  snapshot.tables.segments.batches.pop();
   await expect(app.run(command, { snapshot })).rejects.toThrow('damaged');
   expect(await safetyCopies.list()).toEqual([]);
 });

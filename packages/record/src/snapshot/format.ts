@@ -1,3 +1,4 @@
+import { sumBy } from '@wagelight/core/collections';
 import { totalRows, type RowCounts } from '@wagelight/core/copies/contents';
 import { Refusal } from '@wagelight/core/refusal';
 import type { Instant } from '@wagelight/core/time/instant';
@@ -12,19 +13,31 @@ import { columnNames, readTableJson } from './tableJson';
 
 const FORMAT = 'wagelight-record';
 
+const ROWS_PER_BATCH = 2000;
+
+/** Held as text, the rows take less memory and give the garbage collector nothing to walk. */
+function inBatches(rows: unknown[]): { json: string; size: number }[] {
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_BATCH) }, (_, index) => {
+    const batch = rows.slice(index * ROWS_PER_BATCH, (index + 1) * ROWS_PER_BATCH);
+    return { json: JSON.stringify(batch), size: batch.length };
+  });
+}
+
 const headSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(1) });
 
 const snapshotSchema = headSchema.extend({
   savedAt: z.int().min(EARLIEST).max(LATEST),
   tables: z.record(
     z.string(),
-    z.object({
-      columns: z.array(z.string()),
-      count: z.int(),
-      checksum: z.int(),
-      // SQLite checks the rows far faster than zod could.
-      rows: z.custom<unknown[]>(Array.isArray),
-    }),
+    z
+      .object({
+        columns: z.array(z.string()),
+        count: z.int(),
+        checksum: z.int(),
+        // SQLite checks the rows far faster than zod could.
+        rows: z.custom<unknown[]>(Array.isArray),
+      })
+      .transform(({ rows, ...table }) => ({ ...table, batches: inBatches(rows) })),
   ),
 });
 
@@ -75,7 +88,7 @@ export function parseSnapshot(json: string): ParsedSnapshot {
   const snapshot = snapshotSchema.safeParse(file).data;
   if (!snapshot) throw damaged('part of it is missing');
   const counts = Object.entries(snapshot.tables).map(
-    ([name, { rows }]) => [name, rows.length] as const,
+    ([name, { batches }]) => [name, sumBy(batches, batch => batch.size)] as const,
   );
   return { ...snapshot, counts: Object.fromEntries(counts) };
 }

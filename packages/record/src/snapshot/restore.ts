@@ -10,7 +10,6 @@ import { damaged } from './refusals';
 import { readCopiedTables, readTables, staysOnPhone, type Table } from './schema';
 import { columnNames, insertJsonRows, readTableJson, readTally } from './tableJson';
 
-const ROWS_PER_STEP = 2000;
 /** Cutting a sitting into days takes about as long as inserting this many rows. */
 const ROWS_PER_SITTING = 8;
 
@@ -36,10 +35,9 @@ async function fillTable(
   const columns = columnNames(table);
   if (saved?.columns.join() !== columns.join()) throw damaged('part of it is missing');
 
-  for (let index = 0; index < saved.rows.length; index += ROWS_PER_STEP) {
-    const rows = saved.rows.slice(index, index + ROWS_PER_STEP);
-    await insertJsonRows(tx, table.name, columns, JSON.stringify(rows)).catch(blameCopy);
-    onStep(rows.length);
+  for (const { json, size } of saved.batches) {
+    await insertJsonRows(tx, table.name, columns, json).catch(blameCopy);
+    onStep(size);
   }
   const { count, checksum } = await readTally(tx, table);
   if (count !== saved.count || checksum !== saved.checksum)
