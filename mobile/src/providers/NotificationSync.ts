@@ -31,19 +31,20 @@ export function NotificationSync(): null {
       try {
         const permission = await notifications.permission();
         if (permission !== knownPermission) useNotificationStatus.setState({ permission });
-        if (permission !== 'allowed') return;
+        if (permission !== 'allowed') {
+          useNotificationStatus.setState({ hasFailed: false });
+          return;
+        }
         const at = resetLiveClock(device);
         const handed = getFlag(handedFlag);
         const fired = firedIds(handed, at.now);
         const planned = await record.read(readSchedule, { ...at, hourStyle, withDetails, fired });
         const schedule = JSON.stringify([at.zone, planned]);
-        if (schedule !== before) {
-          await notifications.replacePending(planned);
-          // If this cannot be kept, the worst is an alert that comes twice.
-          await setFlag(flags, handedFlag, afterHanding(handed, planned, at.now)).catch(
-            () => undefined,
-          );
-        }
+        if (schedule !== before) await notifications.replacePending(planned);
+        const nowHanded = afterHanding(handed, planned, at.now);
+        // If this cannot be kept, the worst is an alert that comes twice.
+        if (JSON.stringify(nowHanded) !== JSON.stringify(handed))
+          await setFlag(flags, handedFlag, nowHanded).catch(() => undefined);
         handedOver.current = schedule;
         useNotificationStatus.setState({ hasFailed: false });
       } catch {

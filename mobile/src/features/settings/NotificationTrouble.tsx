@@ -18,7 +18,7 @@ export function NotificationTrouble({ isAlertOn = false }: { isAlertOn?: boolean
   const askToNotify = useAskToNotify();
   const look = { tone: 'warning', icon: BellOff } as const;
 
-  if (permission === 'denied' || (permission === 'not-asked' && isAlertOn)) {
+  if (permission === 'denied' || (permission === 'not-asked' && isAlertOn && !hasFailed)) {
     const remedy =
       permission === 'denied'
         ? { label: 'Open iPhone Settings', onPress: () => device.openSystemSettings() }
