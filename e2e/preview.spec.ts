@@ -6,6 +6,7 @@ const scenario = {
   clients: [{ name: 'Harbor Legal', rates: [{ from: '2026-01-01', hourly: '30' }] }],
 };
 const CLIENTS = 'SELECT name FROM clients';
+const RELAUNCH = { timeout: 40_000 };
 
 test('opens empty, on a frozen clock', async ({ openApp }) => {
   const phone = await openApp({ now: '2027-03-14 12:00', zone: 'America/Chicago' });
@@ -74,8 +75,8 @@ test('the server prints only for the preview itself', async ({ request }) => {
 test.describe('a wide window', () => {
   test.use({ viewport: { width: 1280, height: 900 } });
 
-  const clients = (page: Page) =>
-    page.evaluate(sql => frames[0].phone.inspectDatabase(sql, []), CLIENTS);
+  // A call into the frame never returns if a relaunch replaces it, so this reads the screen.
+  const onPhone = (page: Page, text: string) => page.frameLocator('iframe').getByText(text);
   const chooseFile = (page: Page, json: unknown) =>
     page.getByLabel('Scenario file').setInputFiles({
       name: 'scenario.json',
@@ -88,11 +89,13 @@ test.describe('a wide window', () => {
     const good = { ...scenario, zone: 'Asia/Tokyo', now: '2026-11-10T00:00:00Z' };
     await chooseFile(page, good);
     await expect(page.getByLabel('Time zone')).toHaveValue('Asia/Tokyo');
-    await expect(async () => expect(await clients(page)).toHaveLength(1)).toPass();
+    await expect(onPhone(page, 'Harbor Legal')).toBeVisible(RELAUNCH);
 
     await chooseFile(page, { ...good, invoices: [] });
     await expect(page.getByRole('alert')).toContainText(/Nothing was changed.*invoices/s);
-    expect(await clients(page)).toHaveLength(1);
+    expect(
+      await page.evaluate(sql => frames[0].phone.inspectDatabase(sql, []), CLIENTS),
+    ).toHaveLength(1);
 
     await page.getByRole('button', { name: '+1 day' }).click();
     await expect(page.getByLabel('Date and time')).toHaveValue(/^2026-11-11T09:0/);
@@ -101,7 +104,8 @@ test.describe('a wide window', () => {
     await expect(page.getByLabel('Lock the phone')).not.toBeChecked();
 
     await page.getByRole('button', { name: 'Reset everything' }).click();
-    await expect(async () => expect(await clients(page)).toEqual([])).toPass();
+    await expect(onPhone(page, 'See your pay add up')).toBeVisible(RELAUNCH);
+    await expect(onPhone(page, 'Harbor Legal')).toBeHidden();
   });
 });
 
